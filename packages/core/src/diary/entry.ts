@@ -1,0 +1,39 @@
+import type { PollenCounts } from '../score/pollen';
+import { phoneDay, type Day } from '../time/calendar';
+
+export const SYMPTOMS = ['sneezing', 'congestion', 'itchyEyes', 'fatigue'] as const;
+export type Symptom = (typeof SYMPTOMS)[number];
+
+export const SYMPTOM_NAMES: Record<Symptom, string> = {
+  sneezing: 'Sneezing',
+  congestion: 'Congestion',
+  itchyEyes: 'Itchy eyes',
+  fatigue: 'Fatigue',
+};
+
+export const SEVERITIES = [0, 1, 2, 3] as const;
+export type Severity = (typeof SEVERITIES)[number];
+export type Severities = Record<Symptom, Severity>;
+export const SEVERITY_NAMES = ['None', 'Mild', 'Moderate', 'Severe'] as const;
+export const WORST_TOTAL = 12;
+
+export interface DiaryEntry extends Severities {
+  id: string;
+  at: string;
+  note: string;
+  pollenSnapshot: PollenCounts;
+  createdAt: string;
+  updatedAt: string;
+  /** The phone's date when `at` was set, so that travel does not move an entry to another day. */
+  day?: Day;
+  /** Each type's mean over that day's daylight hours. */
+  dayPollen?: PollenCounts;
+}
+
+export function dayOfEntry(entry: DiaryEntry): Day {
+  return entry.day ?? phoneDay(Date.parse(entry.at));
+}
+
+export function symptomTotal(severities: Severities): number {
+  return severities.sneezing + severities.congestion + severities.itchyEyes + severities.fatigue;
+}
