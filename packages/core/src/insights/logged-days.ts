@@ -1,0 +1,48 @@
+import { dayOfEntry, symptomTotal, type DiaryEntry } from '../diary/entry';
+import { countsFrom, type PollenType } from '../score/pollen';
+import type { Day } from '../time/calendar';
+import type { LoggedDay } from './comparison';
+
+/** One record for each day that has entries, oldest first, whatever the order of `entries`. */
+export function loggedDaysOf(entries: readonly DiaryEntry[]): LoggedDay[] {
+  const entriesByDay = new Map<Day, DiaryEntry[]>();
+  for (const entry of entries) {
+    const day = dayOfEntry(entry);
+    const sameDay = entriesByDay.get(day);
+    if (sameDay) sameDay.push(entry);
+    else entriesByDay.set(day, [entry]);
+  }
+  return [...entriesByDay.keys()].sort().map((day) => summarise(day, entriesByDay.get(day)!));
+}
+
+function summarise(day: Day, entries: DiaryEntry[]): LoggedDay {
+  if (entries.length > 1) entries.sort(latestUpdatedFirst);
+  const worst = entries.reduce(worseEntry);
+  const { sneezing, congestion, itchyEyes, fatigue } = worst;
+  return {
+    day,
+    total: symptomTotal(worst),
+    severities: { sneezing, congestion, itchyEyes, fatigue },
+    pollen: countsFrom((type) => dayCount(entries, type)),
+  };
+}
+
+function latestUpdatedFirst(a: DiaryEntry, b: DiaryEntry): number {
+  return Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || (a.id < b.id ? -1 : 1);
+}
+
+function worseEntry(a: DiaryEntry, b: DiaryEntry): DiaryEntry {
+  return symptomTotal(b) > symptomTotal(a) ? b : a;
+}
+
+function dayCount(latestFirst: readonly DiaryEntry[], type: PollenType): number | null {
+  let highestSnapshot: number | null = null;
+  for (let i = 0; i < latestFirst.length; i++) {
+    const entry = latestFirst[i]!;
+    const mean = entry.dayPollen?.[type] ?? null;
+    if (mean !== null) return mean;
+    const snapshot = entry.pollenSnapshot[type];
+    if (snapshot !== null) highestSnapshot = Math.max(snapshot, highestSnapshot ?? snapshot);
+  }
+  return highestSnapshot;
+}
