@@ -18,8 +18,6 @@ const MIN_POPULATION = 5_000;
 /** From these sizes a city, or a region's capital such as Venice, gets its foreign names. */
 const LARGE_CITY = 100_000;
 const LARGE_CAPITAL = 40_000;
-/** An alias is kept only if the city is this many times larger than any that bears the name. */
-const ALIAS_DOMINANCE = 5;
 /** People per km² in a dense city, which gives Paris a radius of 5 km and London one of 10. */
 const CITY_DENSITY = 26_000;
 
@@ -54,6 +52,15 @@ const OLDER_ZONE_NAMES: Record<string, string> = {
   'Europe/Saratov': 'Europe/Samara',
   'Europe/Ulyanovsk': 'Europe/Samara',
 };
+
+/**
+ * An alias that is another town's name is mostly a former name (Austin was Waterloo) and would
+ * push that town down. These are the ones that people do mean for the larger city.
+ */
+const SHARED_NAMES_IN_USE =
+  'Bruges Brunswick Cologne Geneva Halle Hanover Hull Mykolaiv Newcastle Odessa Roma Rostov'.split(
+    ' ',
+  );
 
 /** Other all-capital alternates are airport codes, which collide with the start of real names. */
 const KNOWN_INITIALS = ['LA', 'NYC', 'SF'];
@@ -102,6 +109,7 @@ function readTowns(): Town[] {
 
 function isBundled(town: Town): boolean {
   if (town.population < MIN_POPULATION || NOT_A_TOWN.includes(town.kind)) return false;
+  if (town.name === '') return false;
   if (town.country === 'TR') return TURKISH_THRACE.includes(town.state);
   if (town.country === 'RU') return regionAt(town) === 'EU';
   return WHOLE_COUNTRIES.includes(town.country);
@@ -146,10 +154,9 @@ function looksLikeName(alternate: string): boolean {
 
 function aliasesOf(town: Town, namesakes: Map<string, Town[]>): string[] {
   if (town.population < (CAPITALS.includes(town.kind) ? LARGE_CAPITAL : LARGE_CITY)) return [];
-  return town.alternates.filter(looksLikeName).filter((alias) => {
-    const bearer = namesakes.get(foldKey(alias))?.[0];
-    return !bearer || bearer.population * ALIAS_DOMINANCE <= town.population;
-  });
+  return town.alternates
+    .filter(looksLikeName)
+    .filter((alias) => SHARED_NAMES_IN_USE.includes(alias) || !namesakes.has(foldKey(alias)));
 }
 
 const builtUpRadiusKm = (town: Town): number => Math.sqrt(town.population / CITY_DENSITY / Math.PI);

@@ -23,6 +23,10 @@ describe('a packed city', () => {
     ]);
   });
 
+  it('is refused if its name has no Latin letter', () => {
+    expect(() => listOf({ name: 'Акъяр' })).toThrow('Акъяр');
+  });
+
   it('is refused if a value would spill into the next field', () => {
     expect(() => listOf({ name: 'Ulm', radiusKm: 18 })).toThrow('radiusKm');
   });

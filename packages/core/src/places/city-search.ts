@@ -32,12 +32,16 @@ function readingsWithArea(
 ): Reading[] {
   const readings: Reading[] = [];
   for (let split = 1; split < words.length; split++) {
+    const key = words.slice(0, split).join('');
+    // No name is one letter, and sifting all that start with one is the slowest search there is.
+    if (key.length === 1) continue;
+
     const needle = needleFor(words.slice(split).join(''));
     const areas = new Set<number>();
     list.areas.forEach(({ keys }, area) => {
       if (keys.includes(needle)) areas.add(area);
     });
-    if (areas.size > 0) readings.push({ key: words.slice(0, split).join(''), areas });
+    if (areas.size > 0) readings.push({ key, areas });
   }
   return readings;
 }

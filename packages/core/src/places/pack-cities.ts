@@ -50,6 +50,7 @@ function laterWordsOf(name: string): string[] {
 }
 
 function packKeys({ name, aliases }: CityToPack): string {
+  if (!foldKey(name)) throw new RangeError(`Nobody could search for "${name}".`);
   const marks = new Map<string, string>();
   const add = (mark: string, keys: string[]): void => {
     for (const key of keys) if (key && !marks.has(key)) marks.set(key, mark);
