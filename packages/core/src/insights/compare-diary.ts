@@ -1,7 +1,7 @@
 import type { DiaryEntry } from '../diary/entry';
 import { POLLEN_TYPES } from '../score/pollen';
 import { DAYS_NEEDED, type DiaryComparison, type Insight, type TypeFinding } from './comparison';
-import { groupByExposure } from './exposure-groups';
+import { groupByExposure } from './day-groups';
 import { gradeTypes } from './grade';
 import { loggedDaysOf } from './logged-days';
 

@@ -53,7 +53,7 @@ function emptyGroup(): GroupSums {
 }
 
 function contrastOf(exposed: GroupSums, other: GroupSums): Contrast {
-  // One division of whole numbers is exact at 1, where 7/3 − 4/3 is not.
+  // One division of whole numbers is exact at 1, where 7/5 − 2/5 falls short.
   const rise = (of: 'total' | Symptom): number =>
     (exposed[of] * other.days - other[of] * exposed.days) / (exposed.days * other.days);
   const delta = rise('total');

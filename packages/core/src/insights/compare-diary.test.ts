@@ -1,0 +1,301 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { POLLEN_TYPES } from '../score/pollen';
+import { compareDiary } from './compare-diary';
+import { entryOn } from './diary-fixtures';
+import { doseTableOf } from './doses';
+import { weighExplanations } from './explanations';
+
+/** Each row is a day: its total and its pollen. */
+const diaryOf = (rows) => rows.map(([total, pollen], day) => entryOn(day, total, pollen));
+const compare = (rows) => compareDiary(diaryOf(rows));
+const daysOf = (length, rowOn) => Array.from({ length }, (_, day) => rowOn(day));
+const birchDays = (birch, totals) => totals.map((total) => [total, { birch }]);
+const finding = ({ insights, unranked }, type) =>
+  [...insights, ...unranked].find((one) => one.type === type);
+
+/** Three days up and three days down. */
+const isUp = (day) => day % 6 < 3;
+const followingBirch = (day, others = {}) => [
+  isUp(day) ? 6 : 1,
+  { birch: isUp(day) ? 100 : 0, ...others },
+];
+
+describe('the comparison of exposed and other days', () => {
+  it('waits for seven days, however many entries they have', () => {
+    const sixDays = diaryOf(daysOf(6, followingBirch));
+    const twice = [...sixDays, ...sixDays.map((entry) => ({ ...entry, id: `${entry.id}b` }))];
+    expect(compareDiary(twice)).toMatchObject({
+      loggedDays: 6,
+      insights: [],
+      unranked: [],
+      clear: [],
+    });
+    expect(compareDiary(twice).days).toHaveLength(6);
+    expect(compare(daysOf(7, followingBirch)).insights).toMatchObject([
+      { type: 'birch', delta: 5 },
+    ]);
+  });
+
+  it('leaves a day of unknown level out of both groups', () => {
+    const rows = [
+      ...birchDays(100, [6, 6, 6]),
+      ...birchDays(0, [5, 5]),
+      ...birchDays(null, [1, 1]),
+    ];
+    expect(compare(rows).insights).toMatchObject([
+      { exposedDays: 3, otherDays: 2, exposedMean: 6, otherMean: 5, delta: 1, likelyTrigger: true },
+    ]);
+  });
+
+  it('counts a day as exposed from exactly Moderate', () => {
+    const rows = [...birchDays(15, [1, 1, 1]), ...birchDays(14.99, [1, 1, 1, 1])];
+    expect(compare(rows).insights).toMatchObject([{ exposedDays: 3, otherDays: 4 }]);
+  });
+
+  it('is exact at a delta of 1, where subtracting the means is not', () => {
+    const rows = [...birchDays(100, [1, 1, 2, 2, 1]), ...birchDays(0, [0, 0, 1, 1, 0])];
+    const [birch] = compare(rows).insights;
+    expect(birch.exposedMean - birch.otherMean).toBeLessThan(1);
+    expect(birch).toMatchObject({ delta: 1, likelyTrigger: true });
+  });
+
+  it('does not round a delta up to a likely trigger', () => {
+    const rows = [...birchDays(100, [1, ...daysOf(24, () => 2)]), ...birchDays(0, [1, 1])];
+    expect(compare(rows).insights).toMatchObject([{ delta: 0.96, likelyTrigger: false }]);
+  });
+
+  it('ranks by delta, and lists apart the types with a group under two days', () => {
+    const others = (day) => ({
+      alder: isUp(day) ? 0 : 50,
+      grass: day < 2 ? 9 : 0,
+      olive: day === 0 ? 50 : 0,
+      mugwort: 0,
+    });
+    const { insights, unranked } = compare(daysOf(12, (day) => followingBirch(day, others(day))));
+    expect(insights.map(({ type, delta }) => [type, delta])).toEqual([
+      ['birch', 5],
+      ['grass', 3],
+      ['alder', -5],
+    ]);
+    expect(unranked).toMatchObject([
+      { type: 'ragweed', exposedDays: 0, otherDays: 0, grade: null },
+      { type: 'mugwort', exposedDays: 0, otherDays: 12, grade: null },
+      { type: 'olive', exposedDays: 1, otherDays: 11, grade: 'none' },
+    ]);
+  });
+
+  it('names at most two symptoms, and only those that are notably worse', () => {
+    const worseWith = (severities) =>
+      compareDiary(
+        daysOf(8, (day) => ({
+          ...entryOn(day, 0, { birch: day < 4 ? 100 : 0 }),
+          ...severities(day),
+        })),
+      ).insights[0].worseSymptoms;
+    expect(worseWith((day) => day < 4 && { sneezing: 1, itchyEyes: 3, fatigue: 2 })).toEqual([
+      'itchyEyes',
+      'fatigue',
+    ]);
+    expect(worseWith((day) => day === 0 && { sneezing: 1, congestion: 2 })).toEqual(['congestion']);
+  });
+});
+
+describe('the grade', () => {
+  it.each([
+    ['alternate days', (day) => day % 2 === 0],
+    ['runs of three days', isUp],
+    ['one week each', (day) => day < 7],
+  ])('is clear for a fortnight of perfect separation in %s', (_, isExposed) => {
+    const rows = daysOf(14, (day) => (isExposed(day) ? [6, { birch: 100 }] : [1, { birch: 0 }]));
+    expect(compare(rows).clear).toEqual(['birch']);
+  });
+
+  it('calls a likely trigger on little evidence chance, never none', () => {
+    const rows = [...birchDays(20, [0, 6]), ...birchDays(10, [5, 0, 4, 0, 1])];
+    expect(compare(rows).insights).toMatchObject([{ likelyTrigger: true, grade: 'chance' }]);
+  });
+
+  it('is not clear on three exposed days', () => {
+    const rows = [
+      ...birchDays(
+        0,
+        daysOf(20, () => 0),
+      ),
+      ...birchDays(300, [9, 9, 9]),
+    ];
+    expect(compare(rows).insights[0].grade).toBe('chance');
+  });
+
+  it('is not clear for a single cold on the first days of a thin season', () => {
+    const rows = daysOf(21, (day) => [
+      (day >= 8 && day < 13 ? 4 : 1) + (day % 2),
+      { birch: day >= 8 ? 20 : 5 },
+    ]);
+    expect(compare(rows).clear).toEqual([]);
+  });
+
+  it.each([
+    ['constant totals', (day) => [4, followingBirch(day)[1]]],
+    ['no symptoms', (day) => [0, followingBirch(day)[1]]],
+    ['constant pollen', (day) => [followingBirch(day)[0], { birch: 100, grass: 33.3 }]],
+    ['better days in more pollen', (day) => [isUp(day) ? 1 : 6, followingBirch(day)[1]]],
+  ])('finds no pattern in %s', (_, rowOn) => {
+    expect(finding(compare(daysOf(28, rowOn)), 'birch')).toMatchObject({
+      grade: 'none',
+      tangledWith: [],
+    });
+  });
+
+  it('is given when every day was exposed', () => {
+    const result = compare(
+      daysOf(21, (day) => (isUp(day) ? [8, { grass: 150 }] : [4, { grass: 20 }])),
+    );
+    expect(result).toMatchObject({ insights: [], clear: ['grass'] });
+    expect(finding(result, 'grass')).toMatchObject({ otherDays: 0, grade: 'clear' });
+  });
+
+  it('is not clear when exposed days look no worse than the others', () => {
+    const birchSpring = daysOf(60, (day) => [
+      isUp(day) ? 11 : 8,
+      { birch: isUp(day) ? 900 : 90, grass: 0 },
+    ]);
+    const grassSummer = daysOf(60, (day) => [
+      isUp(day) ? 4 : 0,
+      { birch: 0, grass: isUp(day) ? 50 : 0 },
+    ]);
+    const result = compare([...birchSpring, ...grassSummer]);
+    expect(finding(result, 'grass').delta).toBeLessThan(0);
+    expect(finding(result, 'grass').grade).toBe('chance');
+    expect(result.clear).toEqual(['birch']);
+  });
+
+  it('names two triggers, the stronger first', () => {
+    const rows = daysOf(56, (day) => {
+      const grassUp = day % 4 < 2;
+      return [
+        (isUp(day) ? 3 : 0) + (grassUp ? 6 : 0),
+        { birch: isUp(day) ? 150 : 0, grass: grassUp ? 50 : 0 },
+      ];
+    });
+    expect(compare(rows).clear).toEqual(['grass', 'birch']);
+  });
+
+  it('tells a trigger from a bystander that is often up with it', () => {
+    const alder = (day) => (isUp(day) && day % 18 >= 6 ? 100 : 0);
+    const result = compare(daysOf(54, (day) => followingBirch(day, { alder: alder(day) })));
+    expect(result.clear).toEqual(['birch']);
+    expect(finding(result, 'alder')).toMatchObject({
+      likelyTrigger: true,
+      grade: 'chance',
+      tangledWith: [],
+    });
+  });
+
+  it.each([
+    ['identical', (day) => (isUp(day) ? 100 : 0)],
+    ['in proportion', (day) => (isUp(day) ? 20 + (day % 5) : 1)],
+    ['identical where both are known', (day) => (day < 14 ? null : isUp(day) ? 100 : 0)],
+  ])('tangles two types that are %s, and grades neither clear', (_, alder) => {
+    const result = compare(daysOf(28, (day) => followingBirch(day, { alder: alder(day) })));
+    expect(finding(result, 'birch')).toMatchObject({ grade: 'chance', tangledWith: ['alder'] });
+    expect(finding(result, 'alder')).toMatchObject({ grade: 'chance', tangledWith: ['birch'] });
+  });
+
+  it('is unmoved by days without any pollen data', () => {
+    const abroad = daysOf(30, (day) => [day % 2 ? 12 : 0, {}]);
+    expect(compare([...daysOf(14, followingBirch), ...abroad]).clear).toEqual(['birch']);
+  });
+
+  it('does not read an unknown count as 0', () => {
+    const rows = daysOf(28, (day) => (isUp(day) ? [6, { birch: 100 }] : [1, { grass: 30 }]));
+    expect(finding(compare(rows), 'birch').grade).toBe('none');
+  });
+
+  it('keeps the days on which only another type is unknown', () => {
+    const rows = daysOf(28, (day) => followingBirch(day, { grass: day < 2 ? 30 : null }));
+    expect(compare(rows).clear).toEqual(['birch']);
+  });
+
+  it('reads across gaps of months', () => {
+    const entries = daysOf(14, (day) => entryOn(day * 100, ...followingBirch(day)));
+    expect(compareDiary(entries).clear).toEqual(['birch']);
+  });
+
+  it('follows the last two years, while the delta counts every day', () => {
+    const longAgo = daysOf(900, (day) => followingBirch(day, { olive: 50 }));
+    const result = compare([...longAgo, ...daysOf(730, (day) => [1, followingBirch(day)[1]])]);
+    expect(finding(result, 'birch')).toMatchObject({ likelyTrigger: true, grade: 'chance' });
+    expect(result.clear).toEqual([]);
+  });
+});
+
+describe('any diary', () => {
+  const count = fc.oneof(
+    fc.constantFrom(null, 0, 15, 100, 1e300),
+    fc.double({ min: 0, max: 3000, noNaN: true }),
+  );
+  const anyPollen = fc.record(Object.fromEntries(POLLEN_TYPES.map((type) => [type, count])));
+  const twins = count.map((same) => ({ birch: same, alder: same }));
+  const diary = fc
+    .record({
+      // Few distinct values make the flat and the perfectly separated diaries that break a fit.
+      pollens: fc.array(fc.oneof(anyPollen, twins), { minLength: 1, maxLength: 6 }),
+      totals: fc.array(fc.nat(12), { minLength: 1, maxLength: 6 }),
+      days: fc.array(fc.oneof(fc.nat(30), fc.nat(3000)), { maxLength: 60, size: 'max' }),
+    })
+    .map(({ pollens, totals, days }) =>
+      days.map((day, i) => ({
+        ...entryOn(day, totals[i % totals.length], pollens[i % pollens.length]),
+        id: String(i),
+      })),
+    );
+
+  it('gives finite numbers and grades that agree with the rest of the result', () => {
+    fc.assert(
+      fc.property(diary, (entries) => {
+        const result = compareDiary(entries);
+        const findings = [...result.insights, ...result.unranked];
+        expect(findings).toHaveLength(result.loggedDays < 7 ? 0 : POLLEN_TYPES.length);
+        for (const { delta, exposedMean, otherMean, likelyTrigger, grade } of result.insights) {
+          expect(delta).toBeCloseTo(exposedMean - otherMean);
+          expect(grade).not.toBe(delta > 0 ? null : 'clear');
+          expect(likelyTrigger && grade === 'none').toBe(false);
+        }
+        for (const { type, grade, exposedDays, tangledWith } of findings) {
+          expect(grade === null).toBe(exposedDays === 0);
+          expect(result.clear.includes(type)).toBe(grade === 'clear');
+          for (const other of tangledWith) {
+            expect(finding(result, other).tangledWith).toContain(type);
+            expect(grade).not.toBe('clear');
+          }
+        }
+      }),
+    );
+  });
+
+  it('gives explanations whose weights add up to 1', () => {
+    fc.assert(
+      fc.property(diary, (entries) => {
+        const table = doseTableOf(compareDiary(entries).days, POLLEN_TYPES);
+        fc.pre(table.totals.length > 0);
+        const explanations = weighExplanations(
+          table,
+          POLLEN_TYPES.map(() => 1),
+        );
+        expect(explanations.reduce((sum, { weight }) => sum + weight, 0)).toBeCloseTo(1);
+      }),
+    );
+  });
+
+  it('gives the same result in any order, and leaves the entries as they are', () => {
+    const shuffled = diary.chain((entries) =>
+      fc.tuple(fc.constant(entries), fc.shuffledSubarray(entries, { minLength: entries.length })),
+    );
+    fc.assert(
+      fc.property(shuffled, ([entries, reordered]) => {
+        expect(compareDiary(Object.freeze(reordered))).toEqual(compareDiary(entries));
+      }),
+    );
+  });
+});
