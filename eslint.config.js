@@ -41,7 +41,7 @@ module.exports = [
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   forbidImports(['apps/mobile/app/**/*.tsx'], layers('store', 'services')),
   forbidImports(['apps/mobile/src/components/**/*.{ts,tsx}'], layers('store', 'services', 'app')),
-  forbidImports(['apps/mobile/src/hooks/**/*.ts'], layers('services', 'components', 'app')),
+  forbidImports(['apps/mobile/src/hooks/**/*.ts'], layers('components', 'app')),
   forbidImports(['apps/mobile/src/store/**/*.ts'], layers('hooks', 'components', 'app')),
   forbidImports(
     ['apps/mobile/src/{services,constants}/**/*.ts'],
@@ -49,7 +49,7 @@ module.exports = [
   ),
   forbidImports(
     ['packages/core/src/**/*.ts'],
-    ['@/*', '@allergy-forecast/*', 'node:*', 'expo*', 'react-native*', ...REACT],
+    ['@/*', '@allergy-forecast/*', 'node:*', 'expo', 'expo-*', 'react-native*', ...REACT],
     {
       'no-restricted-syntax': [
         'error',

@@ -56,15 +56,15 @@ export function isPollenType(value: unknown): value is PollenType {
   return POLLEN_TYPES.includes(value as PollenType);
 }
 
-export interface PollenReading {
+export interface LevelledCount {
   type: PollenType;
   count: number;
   level: PollenLevel;
 }
 
 /** The known counts among `types`, worst first: by level, then by how far past Moderate they are. */
-export function rankReadings(counts: PollenCounts, types: readonly PollenType[]): PollenReading[] {
-  const readings: PollenReading[] = [];
+export function rankReadings(counts: PollenCounts, types: readonly PollenType[]): LevelledCount[] {
+  const readings: LevelledCount[] = [];
   for (const type of types) {
     const count = counts[type];
     if (count !== null) readings.push({ type, count, level: levelOf(type, count) });
@@ -72,7 +72,7 @@ export function rankReadings(counts: PollenCounts, types: readonly PollenType[])
   return readings.sort(worseFirst);
 }
 
-export function worseFirst(a: PollenReading, b: PollenReading): number {
+export function worseFirst(a: LevelledCount, b: LevelledCount): number {
   return b.level - a.level || b.count / moderateFrom(b.type) - a.count / moderateFrom(a.type);
 }
 

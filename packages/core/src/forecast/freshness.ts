@@ -1,0 +1,52 @@
+import { placeKeyOf, type Place } from '../places/place';
+import { HOUR, MINUTE } from '../time/calendar';
+import { dayText, nearbyDayName } from '../time/day-names';
+import { clockIn, dayIn } from '../time/zone';
+import type { FailureCause, ForecastCache } from './forecast';
+
+export interface FetchFailure {
+  cause: FailureCause;
+  at: number;
+  /** Failures in a row, this one included. */
+  streak: number;
+}
+
+/** One place's numbers never show under another's name. */
+export function cacheFor(cache: ForecastCache | null, place: Place): ForecastCache | null {
+  return cache?.placeKey === placeKeyOf(place) ? cache : null;
+}
+
+/** A time in the future means that the clock was set back, so the true age is unknown. */
+function ageAt(since: number, now: number): number {
+  return since > now ? Infinity : now - since;
+}
+
+export function cacheAge(cache: ForecastCache, now: number): number {
+  return ageAt(Date.parse(cache.fetchedAt), now);
+}
+
+function backOffAfter({ cause, streak }: FetchFailure): number {
+  const first = cause === 'busy' ? 10 * MINUTE : MINUTE;
+  return Math.min(first * 2 ** (streak - 1), HOUR);
+}
+
+/** Whether to fetch unasked. `cache` is the current place's. */
+export function isFetchDue(
+  cache: ForecastCache | null,
+  failure: FetchFailure | null,
+  now: number,
+): boolean {
+  if (failure) return ageAt(failure.at, now) >= backOffAfter(failure);
+  return cache === null || cacheAge(cache, now) > HOUR;
+}
+
+/** "09:05", "23:30 yesterday" or "23:30 on 3 May". */
+export function updatedText(cache: ForecastCache, zone: string, now: number): string {
+  const fetchedAt = Date.parse(cache.fetchedAt);
+  const [day, today] = [dayIn(fetchedAt, zone), dayIn(now, zone)];
+  const time = clockIn(fetchedAt, zone);
+  if (day === today) return time;
+  return nearbyDayName(day, today) === 'Yesterday'
+    ? `${time} yesterday`
+    : `${time} on ${dayText(day, 'date')}`;
+}

@@ -1,0 +1,74 @@
+import type { HourlyPoint } from '../forecast/forecast';
+import { HOUR, type Day } from '../time/calendar';
+import { clockIn, hourStartsOn, instantOf, startsInDaylight } from '../time/zone';
+import { scoreOf, type HourScore, type ScoreInput } from './hour-score';
+import { UNKNOWN_POLLEN, type PollenType } from './pollen';
+
+type Figures = Pick<HourlyPoint, 'pollen' | 'aqi' | 'pm25'>;
+
+/** A forecast as one person meets it: in their place's zone, with their allergens. */
+export interface PersonalForecast {
+  zone: string;
+  allergens: readonly PollenType[];
+  points: ReadonlyMap<number, Figures>;
+}
+
+export interface RatedHour extends Figures, HourScore {
+  start: number;
+  isDaylight: boolean;
+  /** False for an hour that the forecast leaves out. */
+  isForecast: boolean;
+}
+
+const NO_FIGURES: Figures = { pollen: UNKNOWN_POLLEN, aqi: null, pm25: null };
+
+export function hourStartOf(instant: number): number {
+  return Math.floor(instant / HOUR) * HOUR;
+}
+
+export function personalise(
+  hours: readonly HourlyPoint[],
+  zone: string,
+  allergens: readonly PollenType[],
+): PersonalForecast {
+  const points = new Map(hours.map((point) => [hourStartOf(instantOf(point.time, zone)), point]));
+  return { zone, allergens, points };
+}
+
+export function hourAt({ zone, allergens, points }: PersonalForecast, instant: number): RatedHour {
+  const start = hourStartOf(instant);
+  const figures = points.get(start) ?? NO_FIGURES;
+  return {
+    ...scoreOf(figures, allergens),
+    pollen: figures.pollen,
+    aqi: figures.aqi,
+    pm25: figures.pm25,
+    start,
+    isDaylight: startsInDaylight(start, zone),
+    isForecast: figures !== NO_FIGURES,
+  };
+}
+
+export function hoursFrom(forecast: PersonalForecast, instant: number, count: number): RatedHour[] {
+  return Array.from({ length: count }, (_, index) => hourAt(forecast, instant + index * HOUR));
+}
+
+export function hoursOn(forecast: PersonalForecast, day: Day): RatedHour[] {
+  return hourStartsOn(day, forecast.zone).map((start) => hourAt(forecast, start));
+}
+
+export function daylightOn(forecast: PersonalForecast, day: Day): RatedHour[] {
+  return hoursOn(forecast, day).filter((hour) => hour.isDaylight);
+}
+
+/** False where the place has no figure for an input at any hour, as for pollen in the USA. */
+export function isForecastHere({ points }: PersonalForecast, input: ScoreInput): boolean {
+  return [...points.values()].some(
+    ({ aqi, pollen }) => (input === 'air' ? aqi : pollen[input]) !== null,
+  );
+}
+
+/** "17:00–18:00". */
+export function hourSpan(start: number, zone: string): string {
+  return `${clockIn(start, zone)}–${clockIn(start + HOUR, zone)}`;
+}

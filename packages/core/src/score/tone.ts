@@ -1,0 +1,16 @@
+import { MODERATE, type PollenLevel } from './pollen';
+
+/** How a status is drawn. Neutral is for whatever is unknown, so that it never looks good. */
+export type Tone = 'safe' | 'caution' | 'avoid' | 'neutral';
+
+export interface Status {
+  label: string;
+  tone: Tone;
+}
+
+export const NO_DATA: Status = { label: 'No data', tone: 'neutral' };
+
+export function levelTone(level: PollenLevel): Tone {
+  if (level === MODERATE) return 'caution';
+  return level > MODERATE ? 'avoid' : 'safe';
+}

@@ -1,0 +1,29 @@
+import { format } from 'date-fns/format';
+import { dayNumber, type Day } from './calendar';
+
+const PATTERNS = {
+  full: 'EEEE d MMMM',
+  fullWithYear: 'EEEE d MMMM yyyy',
+  weekday: 'EEEE',
+  shortWeekday: 'EEE',
+  date: 'd MMMM',
+  short: 'd MMM',
+  shortWithYear: 'd MMM yyyy',
+} as const;
+
+export function dayText(day: Day, style: keyof typeof PATTERNS): string {
+  // Noon exists on every date in every zone; midnight does not.
+  return format(new Date(`${day}T12:00:00`), PATTERNS[style]);
+}
+
+const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function nearbyDayName(day: Day, today: Day): string | undefined {
+  return NEARBY_DAYS[dayNumber(day) - dayNumber(today)];
+}
+
+/** "Today", "Tuesday 6 May", or with the year when it is another. */
+export function dayHeading(day: Day, today: Day): string {
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  return nearbyDayName(day, today) ?? dayText(day, isThisYear ? 'full' : 'fullWithYear');
+}

@@ -1,0 +1,99 @@
+import { DAY, HOUR, MINUTE, dayFromNumber, type Day } from './calendar';
+
+interface ZoneClock {
+  format: Intl.DateTimeFormat;
+  offsets: Map<number, number>;
+}
+
+// Intl is slow in Hermes, so each zone keeps one formatter and the offsets that it gave.
+const clocks = new Map<string, ZoneClock>();
+
+function clockOf(zone: string): ZoneClock {
+  let clock = clocks.get(zone);
+  if (!clock) {
+    const format = new Intl.DateTimeFormat('en-US', {
+      // Older Android knows only the former name.
+      timeZone: zone === 'Europe/Kyiv' ? 'Europe/Kiev' : zone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    clock = { format, offsets: new Map() };
+    clocks.set(zone, clock);
+  }
+  return clock;
+}
+
+function measureOffset({ format, offsets }: ZoneClock, instant: number): number {
+  let offset = offsets.get(instant);
+  if (offset === undefined) {
+    const digits = format.format(instant).match(/\d+/g) ?? [];
+    const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = digits.map(Number);
+    // Some engines call midnight 24:00.
+    offset = Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
+    offsets.set(instant, offset);
+  }
+  return offset;
+}
+
+function offsetAt(instant: number, zone: string): number {
+  const clock = clockOf(zone);
+  const dayStart = Math.floor(instant / DAY) * DAY;
+  const atDayStart = measureOffset(clock, dayStart);
+  if (atDayStart === measureOffset(clock, dayStart + DAY)) return atDayStart;
+  return measureOffset(clock, Math.floor(instant / MINUTE) * MINUTE);
+}
+
+export function isKnownZone(zone: string): boolean {
+  try {
+    clockOf(zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function dayIn(instant: number, zone: string): Day {
+  return dayFromNumber(Math.floor((instant + offsetAt(instant, zone)) / DAY));
+}
+
+export function minuteOfDayIn(instant: number, zone: string): number {
+  const wall = instant + offsetAt(instant, zone);
+  return Math.floor((wall - Math.floor(wall / DAY) * DAY) / MINUTE);
+}
+
+/** The wall clock in a zone, as `HH:mm`. */
+export function clockIn(instant: number, zone: string): string {
+  const minutes = minuteOfDayIn(instant, zone);
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** Reads an ISO time. One with no offset is a wall-clock time in `zone`. NaN if it is no time. */
+export function instantOf(time: string, zone: string): number {
+  if (/(Z|[+-]\d\d:\d\d)$/.test(time)) return Date.parse(time);
+  const wall = Date.parse(`${time}Z`);
+  if (Number.isNaN(wall)) return NaN;
+  return wall - offsetAt(wall - offsetAt(wall, zone), zone);
+}
+
+/** The starts of a date's 24 hours: 23 or 25 when the clocks change. */
+export function hourStartsOn(day: Day, zone: string): number[] {
+  const noon = instantOf(`${day}T12:00`, zone);
+  const starts: number[] = [];
+  for (let start = noon - 13 * HOUR; start <= noon + 12 * HOUR; start += HOUR) {
+    if (dayIn(start, zone) === day) starts.push(start);
+  }
+  return starts;
+}
+
+export const FIRST_DAYLIGHT_MINUTE = 6 * 60;
+export const LAST_DAYLIGHT_START_MINUTE = 20 * 60;
+
+export function startsInDaylight(hourStart: number, zone: string): boolean {
+  const minute = minuteOfDayIn(hourStart, zone);
+  return minute >= FIRST_DAYLIGHT_MINUTE && minute <= LAST_DAYLIGHT_START_MINUTE;
+}
