@@ -48,3 +48,7 @@ export interface DiaryComparison {
   /** Types graded clear, ranked or not, strongest first. */
   clear: PollenType[];
 }
+
+export function mostExposedFirst(findings: readonly TypeFinding[]): TypeFinding[] {
+  return [...findings].sort((a, b) => b.exposedDays - a.exposedDays);
+}
