@@ -1,0 +1,4 @@
+/** Unset only in development: a release export refuses to build without it. */
+export const FORECAST_SETTING: string = process.env.EXPO_PUBLIC_FORECAST_URL || 'sample';
+
+export const IS_SAMPLE = FORECAST_SETTING === 'sample';

@@ -1,0 +1,63 @@
+import * as Notifications from 'expo-notifications';
+import type { Notifier } from './notifier.types';
+
+const channelId = 'morning';
+
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: 'Morning forecast',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export const notifier: Notifier = {
+  async permission() {
+    return (await Notifications.getPermissionsAsync()).granted ? 'granted' : 'denied';
+  },
+
+  async askPermission() {
+    // Android 13 shows its prompt only once a channel exists, and can say "denied" before asking.
+    await createChannel();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    const isGranted = canAskAgain && (await Notifications.requestPermissionsAsync()).granted;
+    return isGranted ? 'granted' : 'denied';
+  },
+
+  async pendingIds() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier }) => identifier);
+  },
+
+  async schedule({ id, at, title, body }) {
+    await createChannel();
+    // A daily trigger would repeat the same text, so each day gets a request of its own.
+    const type = Notifications.SchedulableTriggerInputTypes.DATE;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body },
+      trigger: at === null ? { channelId } : { type, date: at, channelId },
+    });
+  },
+
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  listen(onTap) {
+    // Without a handler, one that arrives while the app is open is not shown.
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+    });
+    const subscription = Notifications.addNotificationResponseReceivedListener(onTap);
+    return () => subscription.remove();
+  },
+};
