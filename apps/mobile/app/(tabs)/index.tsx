@@ -1,0 +1,27 @@
+import { clockIn, dayIn, dayText, dotted } from '@allergy-forecast/core';
+import type { ReactElement } from 'react';
+import { LogButton } from '@/components/diary/LogButton';
+import { ForecastGate } from '@/components/forecast/ForecastGate';
+import { RefreshButton } from '@/components/forecast/RefreshButton';
+import { Page } from '@/components/frame/Page';
+import { StalePosition } from '@/components/today/StalePosition';
+import { TodayPanels } from '@/components/today/TodayPanels';
+import { useForecast } from '@/hooks/use-forecast';
+
+export default function TodayRoute(): ReactElement {
+  const { view, placeName, zone, now, isFetching, refresh } = useForecast();
+  return (
+    <Page
+      isTab
+      eyebrow={dotted(dayText(dayIn(now, zone), 'full'), clockIn(now, zone))}
+      title={placeName}
+      action={<RefreshButton isFetching={isFetching} onPress={refresh} />}
+      onPull={refresh}
+    >
+      <StalePosition />
+      <ForecastGate view={view} onRetry={refresh} action={<LogButton />}>
+        {(ready) => <TodayPanels {...ready} />}
+      </ForecastGate>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CrashPage } from '@/components/frame/CrashPage';
+import { Page } from '@/components/frame/Page';
+import { ThemeRoot } from '@/components/frame/ThemeRoot';
+import { UnreadablePanel } from '@/components/UnreadablePanel';
+import { useLaunch } from '@/hooks/use-launch';
+import { useNotificationTaps } from '@/hooks/use-notification-taps';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashPage };
+
+const SCREENS = ['(tabs)', 'hourly', 'entry', 'insights', 'place', 'about', '+not-found'];
+
+function Screens({ isOnboarded }: { isOnboarded: boolean }): ReactElement {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  useNotificationTaps();
+  return (
+    <Stack screenOptions={{ headerShown: false, animation }}>
+      <Stack.Protected guard={isOnboarded}>
+        {SCREENS.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout(): ReactElement | null {
+  const { status, isOnboarded, retry } = useLaunch();
+  if (status === 'loading') return null;
+  return (
+    <ThemeRoot>
+      {status === 'ready' ? (
+        <Screens isOnboarded={isOnboarded} />
+      ) : (
+        <Page eyebrow="Allergy Forecast" title="Stored data">
+          <UnreadablePanel what="settings" problem={status} onRetry={retry} />
+        </Page>
+      )}
+    </ThemeRoot>
+  );
+}

@@ -1,0 +1,21 @@
+import { dayHeading, dayIn, dotted } from '@allergy-forecast/core';
+import type { ReactElement } from 'react';
+import { ForecastGate } from '@/components/forecast/ForecastGate';
+import { Page } from '@/components/frame/Page';
+import { HourlyPanels } from '@/components/hourly/HourlyPanels';
+import { leaveScreen } from '@/hooks/leave-screen';
+import { useForecast } from '@/hooks/use-forecast';
+import { useRequestedDay } from '@/hooks/use-hourly';
+
+export default function HourlyRoute(): ReactElement {
+  const { view, placeName, zone, now, refresh } = useForecast();
+  const day = useRequestedDay();
+  const period = day ? dayHeading(day, dayIn(now, zone)) : 'Next 24 hours';
+  return (
+    <Page eyebrow={dotted(placeName, period)} title="Hourly" onBack={() => leaveScreen()}>
+      <ForecastGate view={view} onRetry={refresh}>
+        {(ready) => <HourlyPanels {...ready} day={day} />}
+      </ForecastGate>
+    </Page>
+  );
+}

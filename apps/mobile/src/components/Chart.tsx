@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
+
+interface Props {
+  /** The chart's text equivalent. */
+  description: string;
+  height: number;
+  draw(width: number): ReactNode;
+}
+
+/** A drawing as wide as its card. */
+export function Chart({ description, height, draw }: Props): ReactElement {
+  const [width, onLayout] = useMeasuredWidth();
+  return (
+    <View accessible role="img" aria-label={description} onLayout={onLayout} style={{ height }}>
+      <Svg width={width} height={height}>
+        {draw(width)}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/use-palette';
+import { FieldFault } from './Caveat';
+import { Panel } from './Panel';
+import { Pill } from './Pill';
+import { ThemedText } from './ThemedText';
+
+interface Props {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  fault?: string;
+  isBusy?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Asks before something is lost. It is shown for as long as it is rendered. */
+export function Confirmation(props: Props): ReactElement {
+  const {
+    title,
+    text,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    fault,
+    isBusy,
+    onConfirm,
+    onCancel,
+  } = props;
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
+        <Panel style={styles.dialog}>
+          <ThemedText variant="headline">{title}</ThemedText>
+          <ThemedText>{text}</ThemedText>
+          <FieldFault text={fault} />
+          <Pill label={cancelLabel} onPress={onCancel} />
+          <Pill kind="danger" label={confirmLabel} disabled={isBusy} onPress={onConfirm} />
+        </Panel>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.gutter },
+  dialog: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 4 * SPACE.gutter,
+    gap: SPACE.gap,
+    padding: SPACE.gutter,
+  },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { IconName } from '@/constants/icon-names';
+import { CORNER } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/use-palette';
+import { Glyph } from './Glyph';
+import { Touch } from './Touch';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+export function SquareButton({ icon, ...props }: Props): ReactElement {
+  return (
+    <Touch {...props} style={useStyles().square}>
+      <Glyph name={icon} ink="heading" size={22} />
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  square: {
+    alignItems: 'center',
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/constants/icon-names';
+import { SPACE } from '@/constants/metrics';
+import { GlyphTile } from './Glyph';
+import { Panel } from './Panel';
+import { ThemedText } from './ThemedText';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  text?: string;
+  /** What to do next. */
+  children: ReactNode;
+}
+
+/** An empty or failed screen. */
+export function StatePanel({ icon, title, text, children }: Props): ReactElement {
+  return (
+    <Panel style={styles.panel}>
+      <GlyphTile name={icon} size={56} />
+      <ThemedText variant="cardTitle" style={styles.centred}>
+        {title}
+      </ThemedText>
+      {text && (
+        <ThemedText ink="muted" style={styles.centred}>
+          {text}
+        </ThemedText>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', gap: SPACE.gap, paddingVertical: SPACE.gutter + SPACE.small },
+  centred: { textAlign: 'center' },
+  actions: { alignSelf: 'stretch', gap: SPACE.gap, marginTop: SPACE.tight },
+});

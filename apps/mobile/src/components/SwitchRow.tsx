@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import type { IconName } from '@/constants/icon-names';
+import { SPACE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import { GlyphTile } from './Glyph';
+import { rowStyles } from './ListRow';
+import { ThemedText } from './ThemedText';
+import { Touch } from './Touch';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  isOn: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+// The whole row is the control, so the switch inside it only draws the state.
+const DRAWING_ONLY = { 'aria-hidden': true, inert: true };
+
+export function SwitchRow({ icon, ...control }: Props): ReactElement {
+  const palette = usePalette();
+  const colours = {
+    trackColor: { false: palette.controlBorder, true: palette.teal },
+    ios_backgroundColor: palette.controlBorder,
+    thumbColor: palette.thumb,
+    activeThumbColor: palette.thumb,
+  };
+  return (
+    <Touch role="switch" {...control} style={[rowStyles.row, styles.row]}>
+      <GlyphTile name={icon} />
+      <ThemedText variant="strong" style={styles.label}>
+        {control.label}
+      </ThemedText>
+      <View {...DRAWING_ONLY} style={[styles.switch, control.disabled && styles.disabled]}>
+        <Switch value={control.isOn} {...colours} />
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.small, paddingRight: SPACE.hair },
+  label: { flex: 1 },
+  switch: { pointerEvents: 'none' },
+  disabled: { opacity: 0.5 },
+});

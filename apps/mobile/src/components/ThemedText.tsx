@@ -1,0 +1,36 @@
+import type { Tone } from '@allergy-forecast/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Palette } from '@/constants/palette';
+import { TYPE_SCALE, type TextVariant } from '@/constants/type-scale';
+import { usePalette } from '@/hooks/use-palette';
+
+export type Ink =
+  Tone | 'heading' | 'body' | 'muted' | 'mutedOnFill' | 'teal' | 'onTeal' | 'onTealTint';
+
+export function inkOf(palette: Palette, ink: Ink): string {
+  const colour = palette[ink];
+  return typeof colour === 'string' ? colour : colour.text;
+}
+
+const HEADING_LEVELS: Partial<Record<TextVariant, number>> = {
+  title: 1,
+  headline: 2,
+  cardTitle: 2,
+};
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  ink?: Ink;
+}
+
+export function ThemedText({ variant = 'body', ink, style, ...props }: Props): ReactElement {
+  const level = HEADING_LEVELS[variant];
+  const color = inkOf(usePalette(), ink ?? (level ? 'heading' : 'body'));
+  const heading = level ? ({ role: 'heading', 'aria-level': level } as const) : null;
+  return (
+    <Text {...heading} {...props} style={[styles[variant], styles.wrapping, { color }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPE_SCALE, wrapping: { maxWidth: '100%' } });

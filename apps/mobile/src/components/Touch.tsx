@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { TARGET } from '@/constants/metrics';
+import { pressOnSpace } from './space-key';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  role?: 'button' | 'link' | 'tab' | 'radio' | 'switch';
+  /** Whether a tab, radio or switch is on. */
+  isOn?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
+}
+
+/** The base of every custom control: it cannot be written without a name or below the target size. */
+export function Touch({
+  label,
+  role = 'button',
+  isOn,
+  style,
+  children,
+  ...props
+}: Props): ReactElement {
+  const state =
+    isOn === undefined
+      ? null
+      : {
+          [role === 'tab' ? 'aria-selected' : 'aria-checked']: isOn,
+          ...(!props.disabled && pressOnSpace(props.onPress)),
+        };
+  return (
+    <TouchableRipple
+      borderless
+      role={role}
+      aria-label={label}
+      {...state}
+      {...props}
+      style={[styles.target, style]}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+});

@@ -1,0 +1,85 @@
+import {
+  WORST_TOTAL,
+  dayHeading,
+  dotted,
+  entryPollenText,
+  symptomTotal,
+  symptomPhrases,
+  type Day,
+  type DiaryDay,
+  type DiaryEntry,
+} from '@allergy-forecast/core';
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CORNER, SPACE, TARGET } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/use-palette';
+import { Glyph } from '../Glyph';
+import { rowStyles } from '../ListRow';
+import { RowPanel } from '../Panel';
+import { SectionLabel } from '../SectionLabel';
+import { ThemedText } from '../ThemedText';
+import { Touch } from '../Touch';
+
+function EntryRow({ entry, heading }: { entry: DiaryEntry; heading: string }): ReactElement {
+  const styles = useStyles();
+  const symptoms = symptomPhrases(entry);
+  const circumstances = dotted(format(entry.at, 'HH:mm'), entryPollenText(entry));
+  const note = entry.note === symptoms[0] ? '' : entry.note;
+  return (
+    <Touch
+      label={[heading, ...symptoms, circumstances, note].filter(Boolean).join(', ')}
+      onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
+      style={rowStyles.row}
+    >
+      <View style={styles.total}>
+        <ThemedText variant="strong">{symptomTotal(entry)}</ThemedText>
+        <ThemedText variant="chart" ink="muted">
+          of {WORST_TOTAL}
+        </ThemedText>
+      </View>
+      <View style={rowStyles.words}>
+        <View style={styles.symptoms}>
+          {symptoms.map((phrase, index) => (
+            <ThemedText key={phrase} variant="strong">
+              {index < symptoms.length - 1 ? `${phrase}, ` : phrase}
+            </ThemedText>
+          ))}
+        </View>
+        <ThemedText variant="detail" ink="muted">
+          {circumstances}
+        </ThemedText>
+        {note !== '' && <ThemedText variant="detail">{note}</ThemedText>}
+      </View>
+      <Glyph name="forward" />
+    </Touch>
+  );
+}
+
+export function DiaryDayPanel({ day, entries, today }: DiaryDay & { today: Day }): ReactElement {
+  const heading = dayHeading(day, today);
+  return (
+    <View style={useStyles().day}>
+      <SectionLabel>{heading}</SectionLabel>
+      <RowPanel>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} heading={heading} />
+        ))}
+      </RowPanel>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  day: { gap: SPACE.gap, paddingTop: SPACE.gap },
+  total: {
+    minWidth: TARGET,
+    alignItems: 'center',
+    padding: SPACE.tight,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.neutral.fill,
+  },
+  // A line breaks between symptoms, never between one and its number.
+  symptoms: { flexDirection: 'row', flexWrap: 'wrap' },
+}));

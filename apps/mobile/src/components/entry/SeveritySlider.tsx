@@ -1,0 +1,67 @@
+import { SEVERITIES, SEVERITY_NAMES, type Severity } from '@allergy-forecast/core';
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TARGET } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import { Chips } from '../Chips';
+import { Spread } from '../Panel';
+import { ThemedText } from '../ThemedText';
+
+interface Props {
+  name: string;
+  value: Severity;
+  onChange(value: Severity): void;
+}
+
+/** The buttons serve one tap, keyboards and screen readers; the slider serves a thumb. */
+export function SeveritySlider({ name, value, onChange }: Props): ReactElement {
+  const { teal, controlBorder } = usePalette();
+  return (
+    <View style={styles.symptom}>
+      <Spread>
+        <ThemedText variant="strong">{name}</ThemedText>
+        <ThemedText variant="detail" ink={value > 0 ? 'body' : 'muted'}>
+          {SEVERITY_NAMES[value]}
+        </ThemedText>
+      </Spread>
+      <View style={styles.controls}>
+        <View style={styles.track}>
+          <Slider
+            accessibilityLabel={name}
+            aria-valuemin={0}
+            aria-valuemax={3}
+            aria-valuenow={value}
+            aria-valuetext={SEVERITY_NAMES[value]}
+            minimumValue={0}
+            maximumValue={3}
+            step={1}
+            tapToSeek
+            value={value}
+            onValueChange={(position) => onChange(SEVERITIES[Math.round(position)] ?? value)}
+            minimumTrackTintColor={teal}
+            maximumTrackTintColor={controlBorder}
+            thumbTintColor={teal}
+            style={styles.slider}
+          />
+        </View>
+        <Chips
+          label={name}
+          options={SEVERITIES}
+          value={value}
+          onChange={onChange}
+          textOf={String}
+          nameOf={(severity) => `${name} ${severity}, ${SEVERITY_NAMES[severity].toLowerCase()}`}
+          stretch
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  symptom: { gap: SPACE.hair, paddingVertical: SPACE.small },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.gap },
+  track: { flexGrow: 1, flexBasis: 96 },
+  slider: { height: TARGET },
+});

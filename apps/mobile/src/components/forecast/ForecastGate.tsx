@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import type { ForecastView, ReadyForecast } from '@/hooks/use-forecast';
+import { CaveatPanel } from '../Caveat';
+import { LoadingPanels } from '../LoadingPanels';
+import { Pill } from '../Pill';
+import { StatePanel } from '../StatePanel';
+import { SmallPrint } from './SmallPrint';
+
+interface Props {
+  view: ForecastView;
+  onRetry(): void;
+  /** Shown in every state, before the small print. */
+  action?: ReactNode;
+  children(ready: ReadyForecast): ReactNode;
+}
+
+const choosePlace = (
+  <Pill kind="filled" label="Choose a place" onPress={() => router.navigate('/place')} />
+);
+
+function Absence({ view, onRetry }: Pick<Props, 'view' | 'onRetry'>): ReactElement {
+  switch (view.state) {
+    case 'failed':
+      return (
+        <StatePanel icon="offline" title="No forecast to show" text={view.reason}>
+          <Pill kind="filled" label="Retry" onPress={onRetry} />
+        </StatePanel>
+      );
+    case 'uncovered':
+      return (
+        <StatePanel
+          icon="noPlace"
+          title="This area isn't covered yet"
+          text="Forecasts are for Europe and the USA."
+        >
+          {choosePlace}
+        </StatePanel>
+      );
+    case 'no-place':
+      return (
+        <StatePanel icon="place" title="Where are you?" text="The forecast needs a place.">
+          {choosePlace}
+        </StatePanel>
+      );
+    default:
+      return <LoadingPanels label="Loading the forecast" />;
+  }
+}
+
+/** Draws its children only when there is a forecast to trust, with its age and its source. */
+export function ForecastGate({ view, onRetry, action, children }: Props): ReactElement {
+  const ready = view.state === 'ready' ? view : null;
+  return (
+    <>
+      {ready?.offlineReason && (
+        <CaveatPanel
+          icon="offline"
+          tone="neutral"
+          title={`Offline — updated ${ready.updated}`}
+          text={ready.offlineReason}
+          isStacked
+        />
+      )}
+      {ready ? children(ready) : <Absence view={view} onRetry={onRetry} />}
+      {action}
+      {ready && <SmallPrint {...ready} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { SquareButton } from '../SquareButton';
+
+export function RefreshButton({
+  isFetching,
+  onPress,
+}: {
+  isFetching: boolean;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <SquareButton
+      label={isFetching ? 'Refreshing' : 'Refresh'}
+      icon={isFetching ? 'waiting' : 'refresh'}
+      onPress={onPress}
+    />
+  );
+}

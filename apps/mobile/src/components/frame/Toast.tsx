@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CORNER, SPACE } from '@/constants/metrics';
+import { useToast } from '@/hooks/use-app-messages';
+import { themedStyles } from '@/hooks/use-palette';
+import { ThemedText } from '../ThemedText';
+
+export function Toast(): ReactElement {
+  const message = useToast();
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={styles.anchor}>
+      {message && (
+        <View style={styles.toast}>
+          <ThemedText variant="detailStrong" style={styles.text}>
+            {message}
+          </ThemedText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  anchor: {
+    position: 'absolute',
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    bottom: SPACE.card,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: SPACE.card,
+    paddingVertical: SPACE.gap,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.heading,
+  },
+  text: { color: palette.page },
+}));

@@ -1,0 +1,33 @@
+import { DAYS_NEEDED, gateText } from '@allergy-forecast/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SPACE } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/use-palette';
+import { LogButton } from '../diary/LogButton';
+import { SampleDiaryButton } from '../diary/SampleDiaryButton';
+import { StatePanel } from '../StatePanel';
+
+export function DaysNeeded({ loggedDays }: { loggedDays: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <StatePanel
+      icon="insights"
+      title={gateText(loggedDays)}
+      text="Log the good days too: they are what the bad ones are compared with."
+    >
+      <View aria-hidden style={styles.days}>
+        {Array.from({ length: DAYS_NEEDED }, (_, day) => (
+          <View key={day} style={[styles.day, day < loggedDays && styles.logged]} />
+        ))}
+      </View>
+      <LogButton kind="filled" />
+      <SampleDiaryButton />
+    </StatePanel>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  days: { flexDirection: 'row', gap: SPACE.tight, marginBottom: SPACE.small },
+  day: { flex: 1, height: 8, borderRadius: 4, backgroundColor: palette.hairline },
+  logged: { backgroundColor: palette.heading },
+}));

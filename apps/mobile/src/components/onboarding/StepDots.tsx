@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import StepIndicator from 'react-native-step-indicator';
+import { ONBOARDING_STEPS } from '@/hooks/use-onboarding';
+import { usePalette } from '@/hooks/use-palette';
+import { ThemedText } from '../ThemedText';
+
+// The library's steps are unlabelled buttons that do nothing here; the header says "Step 1 of 3".
+const DRAWING_ONLY = { 'aria-hidden': true, inert: true };
+const SIZE = 28;
+
+export function StepDots({ step }: { step: number }): ReactElement {
+  const { teal, card, controlBorder } = usePalette();
+  return (
+    <View {...DRAWING_ONLY}>
+      <StepIndicator
+        stepCount={ONBOARDING_STEPS.length}
+        currentPosition={step}
+        renderStepIndicator={({ position }) => (
+          <ThemedText
+            variant="captionStrong"
+            ink={position < step ? 'onTeal' : 'body'}
+            allowFontScaling={false}
+          >
+            {position + 1}
+          </ThemedText>
+        )}
+        customStyles={{
+          stepIndicatorSize: SIZE,
+          currentStepIndicatorSize: SIZE,
+          separatorStrokeWidth: 2,
+          stepStrokeWidth: 1,
+          currentStepStrokeWidth: 2,
+          stepStrokeCurrentColor: teal,
+          stepStrokeFinishedColor: teal,
+          stepStrokeUnFinishedColor: controlBorder,
+          separatorFinishedColor: teal,
+          separatorUnFinishedColor: controlBorder,
+          stepIndicatorFinishedColor: teal,
+          stepIndicatorUnFinishedColor: card,
+          stepIndicatorCurrentColor: card,
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  dayIn,
+  dayText,
+  nearbyDayName,
+  outlookFrom,
+  type Day,
+  type OutlookDay,
+} from '@allergy-forecast/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE, TARGET } from '@/constants/metrics';
+import type { ReadyForecast } from '@/hooks/use-forecast';
+import { usePalette } from '@/hooks/use-palette';
+import { Glyph } from '../Glyph';
+import { rowStyles } from '../ListRow';
+import { Panel, Spread } from '../Panel';
+import { ThemedText } from '../ThemedText';
+
+function DayPanel({
+  day,
+  score,
+  verdict,
+  worstAllergen,
+  caveats,
+  today,
+}: OutlookDay & { today: Day }): ReactElement {
+  const { fill, border } = usePalette()[verdict.tone];
+  const heading = `${nearbyDayName(day, today) ?? dayText(day, 'weekday')} ${dayText(day, 'date')}`;
+  const details = [worstAllergen, ...caveats];
+  const press = {
+    label: [heading, ...(score === null ? [] : [`score ${score}`]), verdict.label, ...details].join(
+      ', ',
+    ),
+    onPress: () => router.navigate(`/hourly?day=${day}`),
+    testID: 'outlook-day',
+  };
+  return (
+    <Panel press={press} style={styles.day}>
+      <View style={[styles.score, { backgroundColor: fill, borderColor: border }]}>
+        <ThemedText variant="figure" ink={verdict.tone}>
+          {score ?? '?'}
+        </ThemedText>
+      </View>
+      <View style={rowStyles.words}>
+        <Spread>
+          <ThemedText variant="strong">{heading}</ThemedText>
+          <ThemedText variant="strong" ink={verdict.tone}>
+            {verdict.label}
+          </ThemedText>
+        </Spread>
+        {details.map((detail) => (
+          <ThemedText key={detail} variant="detail" ink="muted">
+            {detail}
+          </ThemedText>
+        ))}
+      </View>
+      <View style={rowStyles.besideTitle}>
+        <Glyph name="forward" />
+      </View>
+    </Panel>
+  );
+}
+
+export function OutlookDays({ forecast, now }: ReadyForecast): ReactElement {
+  const today = dayIn(now, forecast.zone);
+  const days = outlookFrom(forecast, now);
+  return (
+    <>
+      {days.map((day) => (
+        <DayPanel key={day.day} {...day} today={today} />
+      ))}
+      <ThemedText variant="detail" ink="muted">
+        {days.length > 0
+          ? 'A day’s score is its worst hour between 06:00 and 21:00.'
+          : 'The forecast has no daylight hours. Refresh to try again.'}
+      </ThemedText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  score: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,39 @@
+import { POLLEN_TYPES, capitalise, toggleAllergen, type PollenType } from '@allergy-forecast/core';
+import { useState, type ReactElement } from 'react';
+import { FieldFault } from '../Caveat';
+import { RowPanel } from '../Panel';
+import { SwitchRow } from '../SwitchRow';
+
+interface Props {
+  allergens: PollenType[];
+  onChange(allergens: PollenType[]): void;
+  keepsOne?: boolean;
+}
+
+export function AllergenSwitches({ allergens, onChange, keepsOne }: Props): ReactElement {
+  const [isRefused, setRefused] = useState(false);
+  const toggle = (type: PollenType): void => {
+    const next = toggleAllergen(allergens, type);
+    const isLast = keepsOne === true && next.length === 0;
+    setRefused(isLast);
+    if (!isLast) onChange(next);
+  };
+  return (
+    <>
+      <RowPanel>
+        {POLLEN_TYPES.map((type) => (
+          <SwitchRow
+            key={type}
+            icon={type}
+            label={capitalise(type)}
+            isOn={allergens.includes(type)}
+            onPress={() => toggle(type)}
+          />
+        ))}
+      </RowPanel>
+      <FieldFault
+        text={isRefused ? 'The score needs at least one allergen. Switch another on first.' : null}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { placeKeyOf } from '@allergy-forecast/core';
+import type { ReactElement } from 'react';
+import { useDeviceLocation, type PlaceChoice } from '@/hooks/use-device-location';
+import { usePlaceSearch } from '@/hooks/use-place-search';
+import { CaveatPanel } from '../Caveat';
+import { ListRow } from '../ListRow';
+import { RowPanel } from '../Panel';
+import { Pill } from '../Pill';
+import { TextField } from '../TextField';
+import { ThemedText } from '../ThemedText';
+import { SystemSettingsButton } from './SystemSettingsButton';
+
+export function PlacePicker({ onChoose }: { onChoose(choice: PlaceChoice): void }): ReactElement {
+  const { isLocating, problem, locate } = useDeviceLocation(onChoose);
+  const { text, setText, places, message } = usePlaceSearch();
+  return (
+    <>
+      <TextField
+        label="Search for a town or city"
+        placeholder="Utrecht, or Portland ME"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="search"
+        value={text}
+        onChangeText={setText}
+      />
+      {/* While typing, the results need the room above the keyboard. */}
+      {text === '' && (
+        <>
+          <Pill
+            label={isLocating ? 'Finding you…' : 'Use my location'}
+            disabled={isLocating}
+            onPress={locate}
+          />
+          {problem && (
+            <CaveatPanel
+              icon="noPlace"
+              tone="neutral"
+              title={problem}
+              text="Search for your town instead."
+            >
+              <SystemSettingsButton />
+            </CaveatPanel>
+          )}
+        </>
+      )}
+      {places.length > 0 && (
+        <RowPanel>
+          {places.map((place) => (
+            <ListRow
+              key={`${place.name} ${placeKeyOf(place)}`}
+              icon="place"
+              title={place.name}
+              detail={place.area}
+              onPress={() => onChoose({ place, locationMode: 'manual' })}
+            />
+          ))}
+        </RowPanel>
+      )}
+      <ThemedText variant="detail" ink="muted" aria-live="polite">
+        {message ?? 'Only a rough position, to about 11 km, is sent to get the forecast.'}
+      </ThemedText>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  FAILURE_REASONS,
+  cacheFor,
+  hourAt,
+  personalise,
+  updatedText,
+  type Credit,
+  type PersonalForecast,
+} from '@allergy-forecast/core';
+import { useMemo } from 'react';
+import { useClockStore } from '@/store/clock-store';
+import { forecastCredit, useForecastStore } from '@/store/forecast-store';
+import { refreshByHand } from '@/store/lifecycle';
+import { useProfileStore } from '@/store/profile-store';
+
+export interface ReadyForecast {
+  state: 'ready';
+  forecast: PersonalForecast;
+  now: number;
+  updated: string;
+  /** Why the last fetch failed, if it did. */
+  offlineReason: string | null;
+  credit: Credit | null;
+}
+
+export type ForecastView =
+  | ReadyForecast
+  | { state: 'no-place' | 'uncovered' | 'loading' }
+  | { state: 'failed'; reason: string };
+
+interface ForecastScreen {
+  view: ForecastView;
+  placeName: string;
+  zone: string;
+  now: number;
+  isFetching: boolean;
+  refresh(): Promise<void>;
+}
+
+/** The current place's forecast, scored for the chosen allergens, or why there is none to show. */
+export function useForecast(): ForecastScreen {
+  const now = useClockStore((state) => state.now);
+  const place = useProfileStore((state) => state.profile.place);
+  const allergens = useProfileStore((state) => state.profile.allergens);
+  const cache = useForecastStore((state) => place && cacheFor(state.cache, place));
+  const outcome = useForecastStore((state) => state.outcome);
+  const isFetching = useForecastStore((state) => state.isFetching);
+  const zone = place?.timezone ?? 'UTC';
+  const forecast = useMemo(
+    () => cache && personalise(cache.hours, zone, allergens),
+    [cache, zone, allergens],
+  );
+
+  const viewOf = (): ForecastView => {
+    if (!place) return { state: 'no-place' };
+    if (!place.region) return { state: 'uncovered' };
+    const reason = outcome && outcome !== 'fetched' ? FAILURE_REASONS[outcome.cause] : null;
+    // Only a forecast that was just fetched may lack the current hour; an old one has run out.
+    if (cache && forecast && (outcome === 'fetched' || hourAt(forecast, now).isForecast)) {
+      const updated = updatedText(cache, zone, now);
+      return {
+        state: 'ready',
+        forecast,
+        now,
+        updated,
+        offlineReason: reason,
+        credit: forecastCredit,
+      };
+    }
+    return reason && !isFetching ? { state: 'failed', reason } : { state: 'loading' };
+  };
+
+  const placeName = place?.name ?? 'No place chosen';
+  return { view: viewOf(), placeName, zone, now, isFetching, refresh: refreshByHand };
+}

@@ -1,0 +1,2 @@
+/** Only Android has a back key. */
+export function useHardwareBack(_onBack: (() => void) | undefined): void {}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { askToNotify, useNotificationStore } from '@/store/notification-store';
+
+interface NotificationSwitch {
+  isOn: boolean;
+  isSupported: boolean;
+  isBlocked: boolean;
+  hasFailed: boolean;
+  toggle(): void;
+}
+
+/** The switch shows on only while the phone would really deliver. */
+export function useNotificationSwitch(
+  isWanted: boolean,
+  setWanted: (isWanted: boolean) => void,
+): NotificationSwitch {
+  const permission = useNotificationStore((state) => state.permission);
+  const hasFailed = useNotificationStore((state) => state.hasFailed);
+  const [hasAsked, setAsked] = useState(false);
+  const isOn = isWanted && permission === 'granted';
+
+  const turnOn = async (): Promise<void> => {
+    if (await askToNotify()) setWanted(true);
+    setAsked(true);
+  };
+
+  return {
+    isOn,
+    isSupported: permission !== 'unsupported',
+    isBlocked: permission === 'denied' && (isWanted || hasAsked),
+    hasFailed: isOn && hasFailed,
+    toggle: () => (isOn ? setWanted(false) : void turnOn()),
+  };
+}

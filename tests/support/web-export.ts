@@ -1,0 +1,77 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+export const ROOT = path.resolve(__dirname, '../..');
+export const exportFolder = (name) => path.join(ROOT, '.cache', name);
+
+/** Compiled into the export, and swapped as it is served, so that each test has a server of its own. */
+export const PLACEHOLDER_URL = 'http://127.0.0.1:65000/v1/air-quality';
+
+export function exportApp(
+  name,
+  { platform = 'web', setting = PLACEHOLDER_URL, env = {}, flags = [] } = {},
+) {
+  execFileSync(
+    process.execPath,
+    [
+      'scripts/expo.mjs',
+      'export',
+      '--platform',
+      platform,
+      '--output-dir',
+      exportFolder(name),
+      ...flags,
+    ],
+    {
+      cwd: ROOT,
+      env: { ...process.env, EXPO_PUBLIC_FORECAST_URL: setting, ...env },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+}
+
+async function listen(handle) {
+  const server = createServer(handle);
+  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+  return {
+    origin: `http://127.0.0.1:${server.address().port}`,
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
+
+export function serveForecast(standIn) {
+  return listen(async (request, response) => {
+    const answer = await standIn.answer(request.url);
+    if (!answer) return request.socket.destroy();
+    // A fresh connection each time: Chromium quietly repeats a request that fails on a reused one.
+    response.writeHead(answer.status, { 'access-control-allow-origin': '*', connection: 'close' });
+    response.end(answer.body);
+  });
+}
+
+const TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.json': 'application/json' };
+
+export function serveExport(name, forecastOrigin) {
+  const bodies = new Map();
+  const read = (file) => {
+    const body = readFileSync(file);
+    return file.endsWith('.js') && forecastOrigin
+      ? Buffer.from(body.toString().replaceAll(PLACEHOLDER_URL, `${forecastOrigin}/v1/air-quality`))
+      : body;
+  };
+  return listen((request, response) => {
+    const asked = path.join(exportFolder(name), new URL(request.url, 'http://app').pathname);
+    const isFile = existsSync(asked) && statSync(asked).isFile();
+    const file = isFile ? asked : path.join(exportFolder(name), 'index.html');
+    if (!bodies.has(file)) bodies.set(file, read(file));
+    response.writeHead(200, {
+      'content-type': TYPES[path.extname(file)] ?? 'application/octet-stream',
+    });
+    response.end(bodies.get(file));
+  });
+}
