@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { forecastWith, inMay } from '../score/forecast-fixtures';
+import { morningMessage } from './message';
+
+const messageFor = (figuresAt, { time = '07:00', isSample = false } = {}) =>
+  morningMessage(forecastWith(figuresAt, { allergens: ['grass'] }), inMay(6, time), {
+    placeName: 'Berlin',
+    isSample,
+  });
+
+test('it has the score, the best hour, the reason and the advice', () => {
+  expect(messageFor((hour) => ({ grass: hour === 17 ? 1 : 8 }))).toEqual({
+    title: 'Berlin: Keep time outside short',
+    body: 'Score 6 · Best hour 17:00 · Caution: grass moderate',
+  });
+});
+
+test.each([
+  [{}, {}, 'Score 10 · Best hour 07:00 · Safe: air good'],
+  [
+    { grass: null },
+    {},
+    'Score 10 · Best hour 07:00 · Safe (air only): air good · Partial data: no grass',
+  ],
+  [
+    { aqi: null },
+    {},
+    'Score 10 · Best hour 07:00 · Safe (pollen only): no grass · Partial data: no air quality',
+  ],
+  [{ aqi: 120 }, {}, 'Score 8 · Best hour 07:00 · Safe: air unhealthy for sensitive groups'],
+  [{ grass: 30, aqi: 160 }, {}, 'Score 1 · Best hour 07:00 · Avoid: grass high, air unhealthy'],
+  [{}, { time: '21:00' }, 'Score 10 · Best hour 06:00 tomorrow · Safe: air good'],
+  [{}, { isSample: true }, 'Score 10 · Best hour 07:00 · Safe: air good · Sample data'],
+])('%j %j', (figures, options, body) => {
+  expect(messageFor(() => figures, options).body).toBe(body);
+});
+
+test('an hour with no score says so, and a forecast with none sends nothing', () => {
+  const nothing = { grass: null, aqi: null };
+  expect(messageFor((hour) => (hour < 10 ? nothing : {})).body).toBe(
+    'No data for now · Best hour 10:00',
+  );
+  expect(messageFor(() => nothing)).toBeNull();
+});

@@ -1,0 +1,44 @@
+import type { HourlyPoint } from '../forecast/forecast';
+import { HOUR } from '../time/calendar';
+import { instantOf, minuteOfDayIn, startsInDaylight } from '../time/zone';
+import { personalise, type PersonalForecast } from './personal-forecast';
+import { countsFrom, type PollenCounts, type PollenType } from './pollen';
+
+export const BERLIN = 'Europe/Berlin';
+
+type Figures = Partial<PollenCounts & { aqi: number | null }>;
+type FiguresAt = (hour: number, day: number) => Figures;
+
+interface Options {
+  from?: string;
+  zone?: string;
+  count?: number;
+  allergens?: PollenType[];
+}
+
+/** An instant on Berlin's clock in May 2025; forecasts start on the 6th. */
+export function inMay(date: number, time: string): number {
+  return instantOf(`2025-05-${String(date).padStart(2, '0')}T${time}`, BERLIN);
+}
+
+/** For tests: clean air and no pollen, but for what `figuresAt` gives. */
+export function hoursWith(figuresAt: FiguresAt, options: Options = {}): HourlyPoint[] {
+  const { from = '2025-05-06T00:00', zone = BERLIN, count = 120 } = options;
+  return Array.from({ length: count }, (_, index) => {
+    const start = instantOf(from, zone) + index * HOUR;
+    const figures = figuresAt(minuteOfDayIn(start, zone) / 60, Math.floor(index / 24));
+    const { aqi = 40 } = figures;
+    return {
+      time: new Date(start).toISOString(),
+      pollen: countsFrom((type) => (type in figures ? (figures[type] ?? null) : 0)),
+      aqi,
+      pm25: null,
+      isDaylight: startsInDaylight(start, zone),
+    };
+  });
+}
+
+export function forecastWith(figuresAt: FiguresAt, options: Options = {}): PersonalForecast {
+  const { zone = BERLIN, allergens = ['birch'] } = options;
+  return personalise(hoursWith(figuresAt, options), zone, allergens);
+}
