@@ -26,7 +26,7 @@ export function ListRow({
   actionLabel,
   onPress,
 }: Props): ReactElement {
-  const label = [title, detail, status?.label, actionLabel].filter(Boolean).join(', ');
+  const label = [title, status?.label, detail, actionLabel].filter(Boolean).join(', ');
   return (
     <Touch label={label} onPress={onPress} style={rowStyles.row}>
       <GlyphTile name={icon} />

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { CSSProperties, ReactElement } from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 import { TYPE_SCALE } from '@/constants/type-scale';
 import { usePalette } from '@/hooks/use-palette';
 import { fieldBox } from './field-box';
@@ -11,6 +11,8 @@ const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 export function MomentField(props: MomentFieldProps): ReactElement {
   const { label, mode, value, onChange } = props;
   const palette = usePalette();
+  // Half-typed text is not a time yet, and writing the value back would wipe it.
+  const [typed, setTyped] = useState<string | null>(null);
   const style: CSSProperties = {
     ...fieldBox(palette),
     boxSizing: 'border-box',
@@ -24,8 +26,10 @@ export function MomentField(props: MomentFieldProps): ReactElement {
     <input
       aria-label={label}
       type={mode}
-      value={format(value, PATTERNS[mode])}
+      value={typed ?? format(value, PATTERNS[mode])}
+      onBlur={() => setTyped(null)}
       onChange={({ target }) => {
+        setTyped(target.value);
         const picked = new Date(
           mode === 'date' ? `${target.value}T12:00` : `2000-01-01T${target.value}`,
         );

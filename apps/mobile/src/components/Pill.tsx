@@ -21,6 +21,7 @@ export function Pill({ label, kind = 'outlined', ...props }: Props): ReactElemen
       {...props}
       mode={isFilled ? 'contained' : 'outlined'}
       textColor={isFilled ? palette.onTeal : outline}
+      buttonColor={isFilled ? palette.teal : palette.card}
       style={[styles.pill, { borderColor: outline }]}
       accessibilityLabel={label}
       contentStyle={styles.content}

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { useUnloadWarning } from './use-unload-warning';
+import { useBrowserExitGuard } from './use-browser-exit-guard';
 
 export interface LeaveGuard {
   isAsking: boolean;
@@ -14,7 +14,7 @@ export function useLeaveGuard(isOn: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(isOn, ({ data }) => setHeldBack(data.action));
-  useUnloadWarning(isOn);
+  useBrowserExitGuard(isOn);
   return {
     isAsking: heldBack !== null,
     leave() {

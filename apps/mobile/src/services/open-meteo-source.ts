@@ -5,6 +5,7 @@ import {
   type ForecastSource,
   type Place,
 } from '@allergy-forecast/core';
+import { withDeadline } from './deadline';
 import { HOURLY_VARIABLES, readAirQualityReply } from './open-meteo-reply';
 
 const TIMEOUT = 10_000;
@@ -38,21 +39,18 @@ export function openMeteoSource(endpoint: string): ForecastSource {
       const request = new AbortController();
       const abort = (): void => request.abort();
       signal?.addEventListener('abort', abort);
-      // The timer runs until the body has been read, not only the headers.
-      const timer = setTimeout(abort, TIMEOUT);
       try {
-        return readAirQualityReply(
-          await download(requestUrl(endpoint, place), request.signal),
-          place,
+        // On Android an aborted body never settles, so the deadline cannot rest on the abort.
+        const text = await withDeadline(
+          download(requestUrl(endpoint, place), request.signal),
+          TIMEOUT,
+          null,
         );
+        if (text === null) throw new ForecastError('timeout');
+        return readAirQualityReply(text, place);
       } catch (error) {
-        const hasTimedOut = request.signal.aborted;
-        // Stops the download of a body that was refused unread.
         abort();
-        if (error instanceof ForecastError) throw error;
-        throw new ForecastError(hasTimedOut ? 'timeout' : 'unreachable');
-      } finally {
-        clearTimeout(timer);
+        throw error instanceof ForecastError ? error : new ForecastError('unreachable');
       }
     },
   };

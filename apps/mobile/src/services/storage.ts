@@ -19,7 +19,8 @@ const keyOf = (slot: StorageSlot): string =>
 // On iOS a read that throws drops its key from the index in memory. It then reads as null, and the
 // next write to any key makes the loss permanent. So writes wait for reads, and stop after a throw.
 let hasReadThrown = false;
-let readsUnderWay: Promise<unknown> = Promise.resolve();
+const slotsBeingRead = new Set<StorageSlot>();
+let wakeWrites: (() => void)[] = [];
 
 const lastWrite = new Map<StorageSlot, Promise<unknown>>();
 const writesUnderWay = new Set<Promise<unknown>>();
@@ -30,14 +31,24 @@ export function isStorageReadOnly(): boolean {
   return hasReadThrown;
 }
 
+/** Any answer for a slot will do, so that a retry frees the writes that a stalled read held up. */
+function endRead(slot: StorageSlot): void {
+  slotsBeingRead.delete(slot);
+  wakeWrites.forEach((wake) => wake());
+  wakeWrites = [];
+}
+
 async function readText(slot: StorageSlot): Promise<string | null | undefined> {
   const wipesBefore = wipeCount;
+  slotsBeingRead.add(slot);
   try {
     const text = await AsyncStorage.getItem(keyOf(slot));
     return text === null && hasReadThrown ? undefined : text;
   } catch {
     if (wipeCount === wipesBefore) hasReadThrown = true;
     return undefined;
+  } finally {
+    endRead(slot);
   }
 }
 
@@ -45,21 +56,11 @@ export async function readSlot<T>(
   slot: StorageSlot,
   readData: DataReader<T>,
 ): Promise<ReadResult<T>> {
-  const reading = readText(slot);
-  readsUnderWay = Promise.all([readsUnderWay, reading]).then(() => undefined);
-  const text = await withDeadline(reading, STALLED_AFTER, undefined);
+  const text = await withDeadline(readText(slot), STALLED_AFTER, undefined);
   if (text === undefined) return { problem: 'failed' };
   if (text === null) return { value: null, text: '' };
   const opened = unseal(text, readData);
   return 'value' in opened ? { value: opened.value, text } : { problem: opened.unreadable };
-}
-
-async function awaitReads(): Promise<void> {
-  let awaited;
-  while (awaited !== readsUnderWay) {
-    awaited = readsUnderWay;
-    await awaited;
-  }
 }
 
 /** Resolves to null once saved. Writes to a slot land in the order in which they were asked for. */
@@ -67,7 +68,7 @@ export function writeSlot(slot: StorageSlot, text: string): Promise<WriteProblem
   if (isWiping) return Promise.resolve('failed');
   const wipesBefore = wipeCount;
   const write = async (): Promise<WriteProblem | null> => {
-    await awaitReads();
+    while (slotsBeingRead.size > 0) await new Promise<void>((wake) => wakeWrites.push(wake));
     if (hasReadThrown) return 'read-only';
     if (wipeCount !== wipesBefore) return 'failed';
     const writing = AsyncStorage.setItem(keyOf(slot), text);
@@ -91,8 +92,7 @@ export async function wipeSlots(): Promise<boolean> {
     await AsyncStorage.multiRemove(SLOTS.map(keyOf));
     // Nothing is left that a write could destroy.
     hasReadThrown = false;
-    readsUnderWay = Promise.resolve();
-    lastWrite.clear();
+    SLOTS.forEach(endRead);
     return true;
   } catch {
     return false;

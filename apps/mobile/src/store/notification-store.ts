@@ -1,4 +1,9 @@
-import { EMPTY_LEDGER, planNotification, type NotifyLedger } from '@allergy-forecast/core';
+import {
+  EMPTY_LEDGER,
+  planNotification,
+  type NotifyLedger,
+  type NotifyPlan,
+} from '@allergy-forecast/core';
 import { create } from 'zustand';
 import { IS_SAMPLE } from '@/constants/build';
 import { setBackgroundWorkOn } from '@/services/background-task';
@@ -34,6 +39,20 @@ async function recordLedger(notifyLedger: NotifyLedger): Promise<boolean> {
   return JSON.stringify(before) === JSON.stringify(notifyLedger) || changeProfile({ notifyLedger });
 }
 
+async function carryOut({ ledger, settled, cancel, request }: NotifyPlan): Promise<void> {
+  await Promise.all(cancel.map(notifier.cancel));
+  const isRecorded = await recordLedger(ledger);
+  if (!request) return;
+  try {
+    if (!isRecorded) throw new Error('The notification ledger was not stored.');
+    await notifier.schedule(request);
+  } catch (error) {
+    await notifier.cancel(request.id);
+    await recordLedger(settled);
+    throw error;
+  }
+}
+
 async function reconcile(mayCatchUp: boolean): Promise<void> {
   const permission = await notifier.permission();
   useNotificationStore.setState({ permission });
@@ -45,21 +64,11 @@ async function reconcile(mayCatchUp: boolean): Promise<void> {
   const isPermitted = permission === 'granted';
   const { cache } = useForecastStore.getState();
   const situation = { profile, cache, isPermitted, pendingIds, mayCatchUp, isSample: IS_SAMPLE };
-  const { ledger, settled, cancel, request } = planNotification({ ...situation, now: Date.now() });
-
-  await Promise.all(cancel.map(notifier.cancel));
-  const isRecorded = await recordLedger(ledger);
-  if (request) {
-    try {
-      if (!isRecorded) throw new Error('The notification ledger was not stored.');
-      await notifier.schedule(request);
-    } catch (error) {
-      await notifier.cancel(request.id);
-      await recordLedger(settled);
-      throw error;
-    }
+  try {
+    await carryOut(planNotification({ ...situation, now: Date.now() }));
+  } finally {
+    await setBackgroundWorkOn(profile.notifyEnabled && isPermitted);
   }
-  await setBackgroundWorkOn(profile.notifyEnabled && isPermitted);
 }
 
 /** Makes what the phone has scheduled match the profile and the cache. Runs never overlap. */

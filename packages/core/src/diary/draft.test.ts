@@ -29,6 +29,7 @@ test.each([
   [{ sneezing: 0, note: 'Took a tablet' }, []],
   [{ sneezing: 0, note: ' \n\u00a0' }, ['symptoms']],
   [{ at: now + 1 }, ['at']],
+  [{ at: Date.parse('0025-05-06') }, ['at']],
   [{ note: '🤧'.repeat(280) }, []],
   [{ note: '🤧'.repeat(281) }, ['note']],
 ])('faults of draft %#', (fields, faults) => {

@@ -3,6 +3,9 @@ import { phoneDay } from '../time/calendar';
 import { dayOfEntry, symptomTotal, type DiaryEntry, type Severities } from './entry';
 import { pollenAt, type PollenContext } from './entry-pollen';
 
+/** Catches a year that was typed with two digits. */
+const EARLIEST = Date.UTC(2000, 0);
+
 export const NOTE_LIMIT = 280;
 export const NO_SYMPTOMS_NOTE = 'No symptoms';
 export const NO_SYMPTOMS: Severities = { sneezing: 0, congestion: 0, itchyEyes: 0, fatigue: 0 };
@@ -42,6 +45,7 @@ export function draftFaults(draft: EntryDraft, now: number): Partial<Record<Draf
   const length = noteLength(draft.note);
   return {
     ...(draft.at > now && { at: 'That time is in the future. Choose now or earlier.' }),
+    ...(draft.at < EARLIEST && { at: 'That date is too long ago. Check the year.' }),
     ...(symptomTotal(draft) + length === 0 && {
       symptoms: 'Rate a symptom, choose “No symptoms” or write a note.',
     }),

@@ -93,23 +93,28 @@ export function planNotification(situation: NotifySituation): NotifyPlan {
   // Android may deliver late, so a request that is past its time is left to arrive.
   const late = spent.filter((notice) => notice.placeKey === placeKey).map(noticeId);
   const plan = (ledger: NotifyLedger, request: NoticeRequest | null): NotifyPlan => {
-    const cancel = pendingIds.filter((id) => id !== request?.id && !late.includes(id));
+    // A dated request replaces its namesake; one that is sent at once does not.
+    const kept = request?.at ? [...late, request.id] : late;
+    const cancel = pendingIds.filter((id) => !kept.includes(id));
     return { ledger, settled, cancel, request };
   };
   // With the clock set back, the cache's age is unknown until it is fetched again.
   if (!cache || cacheAge(cache, now) === Infinity) return plan(settled, null);
 
-  const open = slotsAround(now, profile.notifyTime).filter(
-    ({ day }) => !spent.some((notice) => notice.day === day || phoneDay(notice.at) === day),
+  const isFree = (day: Day): boolean =>
+    !spent.some((notice) => notice.day === day || phoneDay(notice.at) === day);
+  const open = slotsAround(now, profile.notifyTime).filter(({ day }) => isFree(day));
+  // A catch-up can fall after midnight, and then uses up the new date as well.
+  const missed = open.find(
+    ({ at }) => at <= now && now - at <= LATE_BY_AT_MOST && isFree(phoneDay(now)),
   );
-  const missed = open.find(({ at }) => at <= now && now - at <= LATE_BY_AT_MOST);
   const slot = situation.mayCatchUp && missed ? missed : open.find(({ at }) => at > now);
-  const message = slot && messageAt(Math.max(slot.at, now), situation);
-  if (!slot || !message) return plan(settled, null);
+  const notice = slot && { day: slot.day, at: Math.max(slot.at, now), placeKey };
+  const message = notice && messageAt(notice.at, situation);
+  if (!notice || !message) return plan(settled, null);
 
-  const notice = { ...slot, placeKey };
   const id = noticeId(notice);
   return slot === missed
     ? plan({ armed: null, spent: spend(spent, notice) }, { id, at: null, ...message })
-    : plan({ armed: notice, spent }, { id, at: slot.at, ...message });
+    : plan({ armed: notice, spent }, { id, at: notice.at, ...message });
 }

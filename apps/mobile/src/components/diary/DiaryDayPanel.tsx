@@ -24,17 +24,20 @@ import { Touch } from '../Touch';
 
 function EntryRow({ entry, heading }: { entry: DiaryEntry; heading: string }): ReactElement {
   const styles = useStyles();
+  const total = symptomTotal(entry);
   const symptoms = symptomPhrases(entry);
   const circumstances = dotted(format(entry.at, 'HH:mm'), entryPollenText(entry));
   const note = entry.note === symptoms[0] ? '' : entry.note;
   return (
     <Touch
-      label={[heading, ...symptoms, circumstances, note].filter(Boolean).join(', ')}
+      label={[`${total} of ${WORST_TOTAL}`, ...symptoms, circumstances, note, heading]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
       style={rowStyles.row}
     >
       <View style={styles.total}>
-        <ThemedText variant="strong">{symptomTotal(entry)}</ThemedText>
+        <ThemedText variant="strong">{total}</ThemedText>
         <ThemedText variant="chart" ink="muted">
           of {WORST_TOTAL}
         </ThemedText>

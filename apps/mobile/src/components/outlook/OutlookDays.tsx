@@ -29,9 +29,12 @@ function DayPanel({
   const heading = `${nearbyDayName(day, today) ?? dayText(day, 'weekday')} ${dayText(day, 'date')}`;
   const details = [worstAllergen, ...caveats];
   const press = {
-    label: [heading, ...(score === null ? [] : [`score ${score}`]), verdict.label, ...details].join(
-      ', ',
-    ),
+    label: [
+      score === null ? 'No score' : `Score ${score}`,
+      heading,
+      verdict.label,
+      ...details,
+    ].join(', '),
     onPress: () => router.navigate(`/hourly?day=${day}`),
     testID: 'outlook-day',
   };

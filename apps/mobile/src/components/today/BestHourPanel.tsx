@@ -1,11 +1,14 @@
 import { nextBestHour, verdictOf, wordBestHour } from '@allergy-forecast/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { ReadyForecast } from '@/hooks/use-forecast';
 import { Panel, Spread } from '../Panel';
 import { ThemedText } from '../ThemedText';
+import { Touch } from '../Touch';
 import { BestHourStrip } from './BestHourStrip';
+
+const openHourly = (): void => router.navigate('/hourly');
 
 export function BestHourPanel(ready: ReadyForecast): ReactElement {
   const { forecast, now } = ready;
@@ -23,13 +26,12 @@ export function BestHourPanel(ready: ReadyForecast): ReactElement {
 
   const { line, detail, notes } = wordBestHour(best, forecast, now);
   const verdict = verdictOf(best.hour, forecast.allergens);
-  const press = {
-    label: [line, verdict.label, detail, ...notes, 'Open hourly scores'].join('. '),
-    onPress: () => router.navigate('/hourly'),
-  };
   return (
-    <Panel press={press}>
-      <View>
+    <Panel>
+      <Touch
+        label={[line, verdict.label, detail, 'Open hourly scores'].join(', ')}
+        onPress={openHourly}
+      >
         <Spread>
           <ThemedText variant="cardTitle" testID="best-hour">
             {line}
@@ -41,8 +43,11 @@ export function BestHourPanel(ready: ReadyForecast): ReactElement {
         <ThemedText variant="detail" ink="muted">
           {detail}
         </ThemedText>
-      </View>
-      <BestHourStrip {...ready} best={best} />
+      </Touch>
+      {/* A finger can press the strip too; a screen reader needs to reach its text equivalent. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={openHourly}>
+        <BestHourStrip {...ready} best={best} />
+      </Pressable>
       {notes.map((note) => (
         <ThemedText key={note} variant="detail">
           {note}
