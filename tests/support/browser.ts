@@ -1,6 +1,6 @@
 import { chromiumPath } from './chromium';
-import { ForecastStandIn } from './stand-in';
-import { KEYS, sealed } from './stored';
+import { ForecastStandIn, may } from './stand-in';
+import { KEYS, profileWith, sealed } from './stored';
 import { serveExport, serveForecast } from './web-export';
 
 export const LAUNCH_OPTIONS = {
@@ -38,4 +38,46 @@ export async function seed(page, origin, values) {
     (items) => items.forEach(([key, text]) => localStorage.setItem(key, text)),
     pairs,
   );
+}
+
+/** The steps that tests, benchmarks and screenshots share. */
+export function drive(page, { standIn, origin }) {
+  const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
+  const tap = (name, role) => control(name, role).click();
+  return {
+    standIn,
+    control,
+    tap,
+    score: page.getByTestId('score'),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    visit: (path) => page.goto(origin + path),
+    stored: (slot) =>
+      page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data, KEYS[slot]),
+
+    /** `profile: null` is a fresh install, `reply: null` a dead network, `now: null` the real clock. */
+    async open({
+      path = '/',
+      now = may(6, '09:00'),
+      reply,
+      profile = profileWith(),
+      ...values
+    } = {}) {
+      if (now) await page.clock.install({ time: now });
+      if (reply === null) standIn.fail();
+      else standIn.succeed(reply);
+      await seed(page, origin, { ...(profile && { profile }), ...values });
+      await page.goto(origin + path);
+    },
+
+    async choosePlace(search, result) {
+      await control('Search for a town or city', 'textbox').fill(search);
+      await tap(result);
+    },
+
+    async logSneezing(severity = 2) {
+      await tap('Log how you feel');
+      await tap(new RegExp(`^Sneezing ${severity}`), 'radio');
+      await tap('Save');
+    },
+  };
 }

@@ -27,7 +27,7 @@ export function exportApp(
     {
       cwd: ROOT,
       env: { ...process.env, EXPO_PUBLIC_FORECAST_URL: setting, ...env },
-      stdio: ['ignore', 'ignore', 'inherit'],
+      stdio: 'pipe',
     },
   );
 }

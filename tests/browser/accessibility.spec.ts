@@ -1,0 +1,77 @@
+import axe from 'axe-core';
+import { expect, test } from './fixtures';
+import { doubleText, findLayoutFaults, findSmallTargets } from './page-probes';
+import { SCENES, stage } from './scenes';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const TABLET = { width: 1024, height: 768 };
+
+async function axeViolations(page) {
+  await page.addScriptTag({ content: axe.source });
+  const { violations } = await page.evaluate(() => window.axe.run());
+  return violations.map(
+    ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`,
+  );
+}
+
+for (const [name, scene] of Object.entries(SCENES)) {
+  test(`${name}: passes axe in both themes, has large targets and fits every screen`, async ({
+    app,
+    page,
+  }) => {
+    await stage(app, scene);
+    await page.evaluate(() => document.fonts.ready);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+      expect.soft(await axeViolations(page), colorScheme).toEqual([]);
+    }
+    for (const size of [TABLET, SMALL_PHONE]) {
+      await page.setViewportSize(size);
+      await expect.poll(() => page.evaluate(findLayoutFaults), `${size.width} wide`).toEqual([]);
+      expect.soft(await page.evaluate(findSmallTargets)).toEqual([]);
+    }
+    await page.evaluate(doubleText);
+    await expect.poll(() => page.evaluate(findLayoutFaults), '200% text').toEqual([]);
+  });
+}
+
+test('the whole app works by keyboard', async ({ app, page }) => {
+  const press = async (name, role, key = 'Enter') => {
+    const control = app.control(name, role);
+    await control.waitFor();
+    for (let tabs = 0; tabs < 80; tabs += 1) {
+      if (await control.evaluate((element) => element === document.activeElement)) break;
+      await page.keyboard.press('Tab');
+    }
+    await expect(control).toBeFocused();
+    await page.keyboard.press(key);
+  };
+  await app.open({ profile: null });
+  await press('Birch', 'switch', 'Space');
+  await press('Continue');
+  await press('Search for a town or city', 'textbox', 'u');
+  await page.keyboard.type('trecht');
+  await press('Utrecht, Netherlands');
+  await press('Finish');
+  await press(/^Birch, None/);
+  await press('AQI', 'tab', 'Space');
+  await press(/^22:00/, 'radio', 'Space');
+  await expect(app.control('22:00–23:00', 'heading')).toBeVisible();
+  await press('Back');
+  await press('Log how you feel');
+  await press(/^Itchy eyes 1/, 'radio');
+  await press('Save');
+  await press('Diary', 'tab');
+  await press(/^Insights, 1\/7/);
+  await press('Back');
+  await press('Settings', 'tab');
+  await press('Dark', 'radio', 'Space');
+  await press('Delete all data');
+  await press('Cancel', 'button', 'Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect([await app.stored('profile'), await app.stored('diary')]).toMatchObject([
+    { theme: 'dark' },
+    [{ itchyEyes: 1 }],
+  ]);
+});

@@ -1,0 +1,5 @@
+import { exportApp } from '../support/web-export';
+
+export default function exportFirst() {
+  if (!process.env.REUSE_EXPORT) exportApp('web');
+}

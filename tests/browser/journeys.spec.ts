@@ -1,0 +1,96 @@
+import { instantOf } from '@allergy-forecast/core';
+import { replyWith } from '../support/stand-in';
+import { entryDaysAgo, profileWith } from '../support/stored';
+import { expect, test } from './fixtures';
+
+test('a link before onboarding leads there, and five taps later to a score', async ({
+  app,
+  page,
+}) => {
+  await app.open({ profile: null, path: '/insights' });
+  await app.tap('Grass', 'switch');
+  await app.tap('Continue');
+  await app.choosePlace('  MÜNCHEN ', 'Munich, Germany');
+  await app.tap('Finish');
+  await expect(app.score).toHaveText('10');
+  await app.tap('Settings', 'tab');
+  await app.tap('Delete all data');
+  await app.tap('Delete everything');
+  await expect(app.control('Continue')).toBeDisabled();
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test('Today loads no city list', async ({ app, page }) => {
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+  await app.open();
+  await expect(app.score).toHaveText('10');
+  expect(urls.filter((url) => url.includes('cities'))).toEqual([]);
+});
+
+test('hour labels match the wall clock on the day that it changes', async ({ app, page }) => {
+  const from = instantOf('2024-10-27T00:00', 'Europe/Berlin');
+  await app.open({
+    reply: replyWith(undefined, { from }),
+    now: from,
+    path: '/hourly?day=2024-10-27',
+  });
+  await expect(page.getByRole('radio')).toHaveCount(25);
+  await expect(page.getByRole('radio', { name: /^02:00/ })).toHaveCount(2);
+});
+
+test('a note is shown as plain text', async ({ app }) => {
+  const note = '<img src=x onerror="alert(1)"> **Zoë** 花粉 🤧';
+  await app.open({ path: '/entry' });
+  await app.control('Note', 'textbox').fill(note);
+  await app.tap('Save');
+  await app.visit('/diary');
+  await expect(app.text(note)).toBeVisible();
+});
+
+test('a slider can be dragged, and "No symptoms" puts it back', async ({ app }) => {
+  await app.open({ path: '/entry' });
+  const slider = app.control('Fatigue', 'slider');
+  // The slider ignores a drag that starts before it has measured itself.
+  await expect(async () => {
+    await slider.dragTo(app.control(/^Fatigue 0/, 'radio'), {
+      sourcePosition: { x: 5, y: 22 },
+      steps: 4,
+    });
+    await expect(app.control('Fatigue 3, severe', 'radio')).toBeChecked({ timeout: 1000 });
+  }).toPass();
+  await app.tap('No symptoms');
+  await expect(slider).toHaveAttribute('aria-valuenow', '0');
+});
+
+test('a date can be typed key by key', async ({ app, page }) => {
+  await app.open({ path: '/entry' });
+  await app.tap('No symptoms');
+  await page.getByLabel('Date').pressSequentially('03032024');
+  await app.control('Save').dblclick();
+  await expect.poll(() => app.stored('diary')).toMatchObject([{ day: '2024-03-03' }]);
+});
+
+test('the browser’s Back asks before it drops an edit', async ({ app, page }) => {
+  await app.open({ path: '/diary', diary: [entryDaysAgo(1, 2)] });
+  await app.tap(/Sneezing 2/);
+  await app.control('Note', 'textbox').fill('Windy');
+  await page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await app.tap('Save');
+  await expect(app.text('Windy')).toBeVisible();
+});
+
+test('the chosen theme is on the page before the app has loaded', async ({ app, page }) => {
+  await page.route('**/_expo/**', (route) =>
+    route.fulfill({ body: '', contentType: 'text/javascript' }),
+  );
+  await app.open({ profile: profileWith({ theme: 'dark' }) });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});
+
+test('an unknown route leads back', async ({ app }) => {
+  await app.open({ path: '/no/such/%E0%A4%A?x=%' });
+  await app.tap('Go to Today');
+  await expect(app.score).toHaveText('10');
+});

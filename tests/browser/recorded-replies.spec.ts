@@ -1,0 +1,83 @@
+import { NO_RECORDED_DATA, hasRecordedData, readRecorded } from '../support/recorded-data';
+import { UTRECHT } from '../support/stand-in';
+import { profileWith } from '../support/stored';
+import { expect, test } from './fixtures';
+
+const place = (name, lat, lon, timezone) => ({ name, lat, lon, timezone });
+const LECCE = place('Lecce', 40.35, 18.17, 'Europe/Rome');
+
+// The expected figures were read from the files at these hours, and scored by the rules.
+const CASES = [
+  {
+    file: 'utrecht-2025-05-10.json',
+    place: UTRECHT,
+    allergens: ['birch', 'grass'],
+    now: '2025-05-10T09:20+02:00',
+    score: '6',
+    band: 'Caution',
+    rows: [
+      /^Birch, Low, 5\.7 grains/,
+      /^Grass, Moderate, 5 grains/,
+      'AQI, No data, PM2.5: no data',
+    ],
+  },
+  {
+    file: 'lecce-2026-09-30-trailing-nulls.json',
+    place: LECCE,
+    allergens: ['mugwort'],
+    now: '2026-09-30T09:20+02:00',
+    score: '8',
+    band: 'Safe',
+    rows: [/^Mugwort, Low, 6\.5 grains/, 'AQI 42, Good, PM2.5 7.6 µg/m³'],
+  },
+  {
+    file: 'lecce-2026-09-30-trailing-nulls.json',
+    place: LECCE,
+    allergens: ['mugwort'],
+    now: '2026-10-03T09:20+02:00',
+    score: /^(9|10)$/,
+    band: 'Safe (air only)',
+    rows: ['Mugwort, No data, Not forecast this hour'],
+  },
+  {
+    file: 'brno-2026-10-01-unixtime.json',
+    place: place('Brno', 49.2, 16.6, 'Europe/Prague'),
+    allergens: ['birch', 'ragweed'],
+    now: '2026-10-01T09:20+02:00',
+    score: '8',
+    band: 'Safe',
+    rows: [/^Birch, None, 0 grains/, /^Ragweed, Low, 1\.2 grains/, 'AQI 46, Good, PM2.5 8.3 µg/m³'],
+  },
+  {
+    file: 'new-york-2026-10-01-null-pollen.json',
+    place: place('New York', 40.7, -74, 'America/New_York'),
+    allergens: ['ragweed'],
+    now: '2026-10-01T09:20-04:00',
+    score: null,
+    band: 'No data',
+    rows: ['Ragweed, No data, Not forecast here', 'AQI, No data, PM2.5 23.3 µg/m³'],
+  },
+  {
+    file: 'durham-nc-2026-09-24-us-aqi.json',
+    place: place('Durham', 36, -78.9, 'America/New_York'),
+    allergens: ['grass'],
+    now: '2026-09-24T14:20-04:00',
+    score: '10',
+    band: 'Safe (air only)',
+    rows: ['Grass, No data, Not forecast here', 'AQI 32, Good, PM2.5: no data'],
+  },
+];
+
+for (const { file, allergens, now, score, band, rows, ...rest } of CASES) {
+  test(`${file} at ${now}`, async ({ app }) => {
+    test.skip(!hasRecordedData, NO_RECORDED_DATA);
+    await app.open({
+      profile: profileWith({ place: rest.place, allergens }),
+      reply: readRecorded(file),
+      now: Date.parse(now),
+    });
+    await expect(app.control(band, 'heading')).toBeVisible();
+    await expect(app.score).toHaveText(score ? [score] : []);
+    for (const row of rows) await expect(app.control(row)).toBeVisible();
+  });
+}

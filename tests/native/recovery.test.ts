@@ -1,0 +1,34 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { profileWith } from '../support/stored';
+import { app, launch, score, shows, store, tap } from './app';
+
+beforeEach(() => store({ profile: profileWith() }));
+
+test.each(['/nowhere', '/entry?id=nothing', '/hourly?day=1999-01-01'])(
+  '%s leads back to Today',
+  async (url) => {
+    await launch(url);
+    await tap('Go to Today');
+    expect([app.getPathname(), score()]).toEqual(['/', 10]);
+  },
+);
+
+test('nonsense in Hourly’s parameters shows the next 24 hours', async () => {
+  await launch('/hourly?tab=__proto__&day=2025-13-45');
+  expect([shows('Utrecht · Next 24 hours'), shows('Your score by hour')]).toEqual([true, true]);
+});
+
+test('a render error leads back to Today', async () => {
+  jest.doMock('@/components/hourly/HourlyPanels', () => ({
+    HourlyPanels() {
+      throw new Error('Broken on purpose');
+    },
+  }));
+  console.error.mockImplementation(() => {});
+  await launch('/hourly');
+  expect(shows('This screen could not be drawn')).toBe(true);
+  await tap('Go to Today');
+  expect([app.getPathname(), score()]).toEqual(['/', 10]);
+  jest.dontMock('@/components/hourly/HourlyPanels');
+  console.error.mockClear();
+});

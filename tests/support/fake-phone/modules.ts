@@ -1,0 +1,72 @@
+// Stand-ins for the native modules. They look the phone up at each call, since tests replace it.
+const phone = () => globalThis.phone;
+
+const listen = (listeners, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+export const asyncStorage = {
+  __esModule: true,
+  default: {
+    getItem: (key) => phone().storage.getItem(key),
+    setItem: (key, text) => phone().storage.setItem(key, text),
+    multiRemove: (keys) => phone().storage.multiRemove(keys),
+  },
+};
+
+export const notifications = {
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: async (id) => phone().scheduler.channels.add(id),
+  getPermissionsAsync: async () => phone().scheduler.permission,
+  requestPermissionsAsync: async () => phone().scheduler.requestPermission(),
+  getAllScheduledNotificationsAsync: async () => [...phone().scheduler.pending.values()],
+  scheduleNotificationAsync: async (request) => phone().scheduler.schedule(request),
+  cancelScheduledNotificationAsync: async (id) => phone().scheduler.pending.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => phone().scheduler.pending.clear(),
+  dismissAllNotificationsAsync: async () => {},
+  setNotificationHandler: (handler) => (phone().scheduler.handler = handler),
+  addNotificationResponseReceivedListener: (listener) =>
+    listen(phone().scheduler.tapListeners, listener),
+};
+
+export const taskManager = {
+  defineTask: (name, run) => phone().definedTasks.set(name, run),
+  isTaskRegisteredAsync: async (name) => phone().registeredTasks.has(name),
+};
+
+export const backgroundTask = {
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  async registerTaskAsync(name) {
+    if (!phone().definedTasks.has(name)) throw new Error(`Task ${name} is not defined`);
+    phone().registeredTasks.add(name);
+  },
+  unregisterTaskAsync: async (name) => phone().registeredTasks.delete(name),
+};
+
+export const location = {
+  Accuracy: { Low: 2 },
+  hasServicesEnabledAsync: async () => phone().location.isOn,
+  getForegroundPermissionsAsync: async () => ({
+    status: phone().location.status,
+    canAskAgain: true,
+  }),
+  async requestForegroundPermissionsAsync() {
+    const { location: state } = phone();
+    state.prompts += 1;
+    state.status = state.answer;
+    return { status: state.status };
+  },
+  getLastKnownPositionAsync: async () => null,
+  getCurrentPositionAsync() {
+    const { position } = phone().location;
+    if (!position) return new Promise(() => {});
+    return Promise.resolve({ coords: { latitude: position.lat, longitude: position.lon } });
+  },
+};
+
+export const appState = {
+  currentState: 'active',
+  addEventListener: (_event, listener) => listen(phone().appStateListeners, listener),
+};
