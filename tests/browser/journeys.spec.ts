@@ -20,6 +20,11 @@ test('a link before onboarding leads there, and five taps later to a score', asy
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
 
+test('an unknown link before onboarding leads there too', async ({ app }) => {
+  await app.open({ profile: null, path: '/nowhere' });
+  await expect(app.control('Continue')).toBeDisabled();
+});
+
 test('Today loads no city list', async ({ app, page }) => {
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));

@@ -45,7 +45,7 @@ export const SCENES = {
   'Today, retry': { reply: null, shows: 'Retry' },
   'Today, not covered': { profile: profileWith({ place: TOKYO }), shows: 'Choose a place' },
   Hourly: { ...crowded, path: '/hourly?tab=birch', shows: 'Birch pollen by hour' },
-  Outlook: { ...crowded, act: (app) => app.tap('Outlook', 'tab'), shows: 'Tomorrow 7 May' },
+  Outlook: { ...crowded, act: (app) => app.tap('Outlook', 'tab'), shows: 'Tomorrow, 7 May' },
   'Diary, empty': { path: '/diary', shows: 'Log how you feel' },
   'Diary, full': { diary, path: '/diary', shows: '401 entries' },
   'Diary, unreadable': { diary: '{', path: '/diary', shows: 'Retry' },

@@ -171,7 +171,9 @@ test('a row opens Hourly on its tab, and choosing an hour shows its sum', async 
 test('an Outlook card opens its day, and a day without pollen is qualified', async () => {
   network().succeed(replyWith((_, day) => (day === 4 ? NO_POLLEN_DATA : {})));
   await launch('/outlook');
-  await tap(/^Score 10, Saturday 10 May, Safe \(air only\), Worst allergen: No data, Partial data/);
+  await tap(
+    /^Score 10, Saturday, 10 May, Safe \(air only\), Worst allergen: No data, Partial data/,
+  );
   expect([app.getPathnameWithParams(), shows('10 of 10 · Safe (air only)')]).toEqual([
     '/hourly?day=2025-05-10',
     true,

@@ -30,7 +30,7 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
 }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
-  loadAsync: async () => {},
+  useFonts: () => [true, null],
   isLoaded: () => true,
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({

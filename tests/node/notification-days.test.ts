@@ -34,9 +34,9 @@ async function startProcess(phone) {
   vi.resetModules();
   await import('@/store/background-refresh');
   return {
+    ...(await import('@/store/essentials')),
     ...(await import('@/store/lifecycle')),
     ...(await import('@/store/profile-store')),
-    ...(await import('@/store/forecast-store')),
   };
 }
 
@@ -58,7 +58,10 @@ async function simulate(os, seed) {
   scheduler.lateness = () => (chance(0.3) ? between(0, HOUR) : 0);
   scheduler.annotate = () => ({ ...cacheStamp(), zone: process.env.TZ });
   storage.disk.set(KEYS.profile, sealed(profileWith({ notifyEnabled: true })));
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.UTC(2026, 0, 1, 12) });
+  vi.useFakeTimers({
+    toFake: ['Date', 'setTimeout', 'clearTimeout'],
+    now: Date.UTC(2026, 0, 1, 12),
+  });
   vi.stubEnv('TZ', ZONES[0]);
   vi.stubEnv('EXPO_PUBLIC_FORECAST_URL', 'https://forecast.test/');
 
@@ -144,6 +147,7 @@ async function simulate(os, seed) {
     } else {
       await app.loadEssentials();
       const stop = app.runApp();
+      vi.advanceTimersByTime(100);
       if (chance(0.5)) await settled();
       if (chance(0.4)) void app.changeProfile(pick(changes)());
       await settled();

@@ -15,11 +15,11 @@ export const FIVE_DAYS = replyWith((hour, day) => ({
   birch: hour === 2 ? 2000 : hour === 12 ? [0, 2, 20, 100, 2000][day] : 0,
 }));
 export const FIVE_DAY_CARDS = [
-  /^Score 10, Today 6 May, Safe,/,
-  /^Score 8, Tomorrow 7 May, Safe,/,
-  /^Score 6, Thursday 8 May, Caution,/,
-  /^Score 4, Friday 9 May, Caution,/,
-  /^Score 2, Saturday 10 May, Avoid,/,
+  /^Score 10, Today, 6 May, Safe,/,
+  /^Score 8, Tomorrow, 7 May, Safe,/,
+  /^Score 6, Thursday, 8 May, Caution,/,
+  /^Score 4, Friday, 9 May, Caution,/,
+  /^Score 2, Saturday, 10 May, Avoid,/,
 ];
 
 export const SIX_DAYS = [1, 2, 3, 4, 5, 6].map((daysAgo) =>

@@ -8,6 +8,7 @@ import { useLaunch } from '@/hooks/use-launch';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
+export const ErrorBoundary = CrashPage;
 export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashPage };
 
 const SCREENS = ['(tabs)', 'hourly', 'entry', 'insights', 'place', 'about', '+not-found'];

@@ -1,9 +1,13 @@
 import { SplashScreen } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { prepareFonts } from '@/services/fonts';
-import { loadEssentials, runApp } from '@/store/lifecycle';
+import { useEffect } from 'react';
+import { useForecastStore } from '@/store/forecast-store';
+import { runApp } from '@/store/lifecycle';
 import { loadProfile, useProfileStore } from '@/store/profile-store';
 import type { LoadStatus } from '@/store/slot-loader';
+import { useFontsReady } from './use-fonts-ready';
+
+// The splash screen stays until the stored theme is known, so the wrong one never shows.
+void SplashScreen.preventAutoHideAsync();
 
 interface Launch {
   status: LoadStatus;
@@ -12,15 +16,10 @@ interface Launch {
 }
 
 export function useLaunch(): Launch {
-  const [isLoaded, setLoaded] = useState(false);
-  const status = useProfileStore((state) => (isLoaded ? state.status : 'loading'));
+  const hasFonts = useFontsReady();
+  const hasCache = useForecastStore((state) => state.isLoaded);
+  const status = useProfileStore((state) => (hasFonts && hasCache ? state.status : 'loading'));
   const isOnboarded = useProfileStore((state) => state.profile.onboarded);
-
-  useEffect(() => {
-    // The splash screen stays until the stored theme is known, so the wrong one never shows.
-    void SplashScreen.preventAutoHideAsync();
-    void Promise.all([loadEssentials(), prepareFonts()]).then(() => setLoaded(true));
-  }, []);
 
   useEffect(() => {
     if (status !== 'loading') void SplashScreen.hideAsync();

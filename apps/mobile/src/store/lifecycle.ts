@@ -8,21 +8,15 @@ import {
   fetchForecastIfDue,
   followPlace,
   forgetForecast,
-  loadForecast,
   useForecastStore,
 } from './forecast-store';
 import { renewPosition, useLocationStore } from './location-store';
 import { reconcileNotification, stopNotifying } from './notification-store';
-import { forgetProfile, loadProfile, useProfileStore } from './profile-store';
+import { forgetProfile, useProfileStore } from './profile-store';
 import { forgetUnsaved, retryUnsaved } from './unsaved-store';
 
-/** Long enough for the first screen to paint before a large diary is parsed. */
-const DIARY_DELAY = 300;
-
-/** Reads the two things that the first screen needs. */
-export async function loadEssentials(): Promise<void> {
-  await Promise.all([loadProfile(), loadForecast()]);
-}
+/** Work at launch waits this long, so that the first screen paints before it. */
+const AFTER_FIRST_PAINT = 100;
 
 const placeKeyIn = ({ place }: Profile): string | null => place && placeKeyOf(place);
 
@@ -30,6 +24,14 @@ function onProfileChange(profile: Profile, before: Profile): void {
   if (profile.place && placeKeyIn(profile) !== placeKeyIn(before)) void followPlace(profile.place);
   // The ledger is the reconcile's own record, so a change to it needs no further run.
   if (profile.notifyLedger === before.notifyLedger) void reconcileNotification();
+}
+
+function afterLaunch(): void {
+  // Every launch tries one fetch, whatever the cache's age, so that being offline is noticed.
+  void fetchForecast();
+  void renewPosition();
+  void reconcileNotification();
+  void loadDiary();
 }
 
 function onForeground(): void {
@@ -45,10 +47,10 @@ export function runApp(): () => void {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') onForeground();
   });
-  const diaryTimer = setTimeout(loadDiary, DIARY_DELAY);
+  const launchTimer = setTimeout(afterLaunch, AFTER_FIRST_PAINT);
   const stops = [
     () => foreground.remove(),
-    () => clearTimeout(diaryTimer),
+    () => clearTimeout(launchTimer),
     runClock(() => {
       if (AppState.currentState !== 'background') void fetchForecastIfDue();
     }),
@@ -62,10 +64,6 @@ export function runApp(): () => void {
       if (status === 'ready' && before.status !== 'ready') fillInPollen();
     }),
   ];
-  // Every launch tries one fetch, whatever the cache's age, so that being offline is noticed.
-  void fetchForecast();
-  void renewPosition();
-  void reconcileNotification();
   return () => stops.forEach((stop) => stop());
 }
 

@@ -15,7 +15,7 @@ test('days and their entries come newest first', () => {
 });
 
 test.each([
-  [{ birch: 100, grass: 6, alder: 2 }, 'Birch high, grass moderate'],
+  [{ birch: 100, grass: 6, alder: 2, olive: 15 }, 'Birch high, grass and olive moderate'],
   [{ alder: 2 }, 'Alder low'],
   [countsFrom(() => 0), 'No pollen'],
   [{ birch: 0 }, 'Pollen: partial data'],

@@ -1,6 +1,6 @@
-import { MODERATE, POLLEN_TYPES, countsFrom, rankReadings } from '../score/pollen';
-import { readingText } from '../score/verdict';
-import { capitalise } from '../text/words';
+import { LEVEL_NAMES, MODERATE, POLLEN_TYPES, countsFrom, rankReadings } from '../score/pollen';
+
+import { capitalise, listOf } from '../text/words';
 import type { Day } from '../time/calendar';
 import { SYMPTOMS, SYMPTOM_NAMES, dayOfEntry, type DiaryEntry, type Severities } from './entry';
 import { NO_SYMPTOMS_NOTE } from './draft';
@@ -43,6 +43,10 @@ export function entryPollenText({ dayPollen, pollenSnapshot }: DiaryEntry): stri
   // Low types are left out beside worse ones.
   const least = readings.some(({ level }) => level >= MODERATE) ? MODERATE : 1;
   const present = readings.filter(({ level }) => level >= least);
-  if (present.length > 0) return capitalise(present.map(readingText).join(', '));
+  const phrases = [...new Set(present.map(({ level }) => level))].map((level) => {
+    const types = present.filter((reading) => reading.level === level).map(({ type }) => type);
+    return `${listOf(types)} ${LEVEL_NAMES[level].toLowerCase()}`;
+  });
+  if (phrases.length > 0) return capitalise(phrases.join(', '));
   return readings.length === POLLEN_TYPES.length ? 'No pollen' : 'Pollen: partial data';
 }

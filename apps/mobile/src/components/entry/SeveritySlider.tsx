@@ -45,15 +45,17 @@ export function SeveritySlider({ name, value, onChange }: Props): ReactElement {
             style={styles.slider}
           />
         </View>
-        <Chips
-          label={name}
-          options={SEVERITIES}
-          value={value}
-          onChange={onChange}
-          textOf={String}
-          nameOf={(severity) => `${name} ${severity}, ${SEVERITY_NAMES[severity].toLowerCase()}`}
-          stretch
-        />
+        <View style={styles.buttons}>
+          <Chips
+            label={name}
+            options={SEVERITIES}
+            value={value}
+            onChange={onChange}
+            textOf={String}
+            nameOf={(severity) => `${name} ${severity}, ${SEVERITY_NAMES[severity].toLowerCase()}`}
+            stretch
+          />
+        </View>
       </View>
     </View>
   );
@@ -62,6 +64,8 @@ export function SeveritySlider({ name, value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   symptom: { gap: SPACE.hair, paddingVertical: SPACE.small },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.gap },
-  track: { flexGrow: 1, flexBasis: 96 },
+  // On one line the track takes the spare room; on two, the buttons fill theirs.
+  track: { flexGrow: 100, flexBasis: 96 },
+  buttons: { flexGrow: 1 },
   slider: { height: TARGET },
 });

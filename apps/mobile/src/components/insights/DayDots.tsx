@@ -1,14 +1,15 @@
 import { WORST_TOTAL, counted, type Insight, type TotalTallies } from '@allergy-forecast/core';
 import type { ReactElement } from 'react';
-import { Circle, G, Line } from 'react-native-svg';
+import { G, Line } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
 import { Chart } from '../Chart';
 import { ChartLabel } from '../ChartLabel';
+import { Dots } from './Dots';
 
 const LABELS = 104;
 const ROW = 42;
-const RADIUS = 3.4;
-const TALLEST_STACK = 7;
+const DOT = 6;
+const TALLEST_STACK = 10;
 const HEIGHT = 2 * ROW + 16;
 
 /** Each group's days along the 0–12 scale, with a tick at its mean. */
@@ -46,6 +47,14 @@ export function DayDots({
           const y = (row + 0.5) * ROW;
           // In a long diary a dot stands for several days, and each group keeps its own shape.
           const daysPerDot = Math.max(1, Math.max(...tally) / TALLEST_STACK);
+          const points = tally.flatMap((count, total) => {
+            const dots = Math.ceil(count / daysPerDot - 1e-9);
+            const spacing = Math.min(DOT, (ROW - DOT) / dots);
+            return Array.from({ length: dots }, (_, dot) => ({
+              x: xOf(total),
+              y: y + (dot - (dots - 1) / 2) * spacing,
+            }));
+          });
           return (
             <G key={name}>
               <ChartLabel x={0} y={y - 3} anchor="start">{`${name} · ${days} d`}</ChartLabel>
@@ -57,19 +66,7 @@ export function DayDots({
                 isBold
               >{`average ${mean.toFixed(1)}`}</ChartLabel>
               <Line x1={LABELS} x2={xOf(WORST_TOTAL)} y1={y} y2={y} stroke={palette.hairline} />
-              {tally.flatMap((count, total) => {
-                const dots = Math.ceil(count / daysPerDot - 1e-9);
-                return Array.from({ length: dots }, (_, dot) => (
-                  <Circle
-                    key={`${total}-${dot}`}
-                    cx={xOf(total)}
-                    cy={y + (dot - (dots - 1) / 2) * 5}
-                    r={RADIUS}
-                    fill={fill}
-                    fillOpacity={0.85}
-                  />
-                ));
-              })}
+              <Dots points={points} size={DOT} colour={fill} />
               <Line
                 x1={xOf(mean)}
                 x2={xOf(mean)}
@@ -86,7 +83,7 @@ export function DayDots({
           0
         </ChartLabel>
         <ChartLabel x={xOf(WORST_TOTAL / 2)} y={HEIGHT - 2}>
-          {isScaled ? 'a dot is several days' : 'symptoms each day'}
+          {isScaled ? 'dots scaled to fit' : 'symptoms each day'}
         </ChartLabel>
         <ChartLabel x={xOf(WORST_TOTAL)} y={HEIGHT - 2}>
           {String(WORST_TOTAL)}

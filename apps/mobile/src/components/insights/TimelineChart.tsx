@@ -9,10 +9,11 @@ import {
   type SymptomTimeline,
 } from '@allergy-forecast/core';
 import type { ReactElement } from 'react';
-import { Circle, G, Line, Rect } from 'react-native-svg';
+import { G, Line, Path, Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
 import { Chart } from '../Chart';
 import { ChartLabel } from '../ChartLabel';
+import { Dots } from './Dots';
 
 const SYMPTOMS = { top: 22, bottom: 94 };
 const POLLEN = { top: 122, bottom: 166 };
@@ -39,6 +40,10 @@ export function TimelineChart({ timeline, type }: Props): ReactElement {
   const draw = (width: number): ReactElement => {
     const step = width / columnCount;
     const barWidth = Math.min(14, step * 0.7);
+    const points = columns.map(({ index, total }) => ({
+      x: (index + 0.5) * step,
+      y: SYMPTOMS.bottom - (total / WORST_TOTAL) * (SYMPTOMS.bottom - SYMPTOMS.top),
+    }));
     return (
       <G>
         {columns
@@ -70,35 +75,25 @@ export function TimelineChart({ timeline, type }: Props): ReactElement {
           stroke={palette.hairline}
           strokeDasharray="3 4"
         />
-        {columns.map(({ index, total, pollen }) => {
-          const x = (index + 0.5) * step;
-          const y = SYMPTOMS.bottom - (total / WORST_TOTAL) * (SYMPTOMS.bottom - SYMPTOMS.top);
-          const height = Math.max(
-            2,
-            Math.sqrt((pollen ?? 0) / peak) * (POLLEN.bottom - POLLEN.top),
-          );
+        <Path
+          d={points.map(({ x, y }) => `M${x} ${y}V${SYMPTOMS.bottom}`).join('')}
+          stroke={palette.controlBorder}
+          strokeOpacity={0.5}
+        />
+        <Dots points={points} size={Math.min(8, step * 0.84)} colour={palette.heading} />
+        {columns.map(({ index, pollen }) => {
+          if (!type || pollen === null) return null;
+          const height = Math.max(2, Math.sqrt(pollen / peak) * (POLLEN.bottom - POLLEN.top));
           return (
-            <G key={index}>
-              <Line
-                x1={x}
-                x2={x}
-                y1={y}
-                y2={SYMPTOMS.bottom}
-                stroke={palette.controlBorder}
-                strokeOpacity={0.5}
-              />
-              <Circle cx={x} cy={y} r={Math.min(4, step * 0.42)} fill={palette.heading} />
-              {type && pollen !== null && (
-                <Rect
-                  x={x - barWidth / 2}
-                  width={barWidth}
-                  y={POLLEN.bottom - height}
-                  height={height}
-                  rx={Math.min(3, barWidth / 2, height / 2)}
-                  fill={palette[pollenStatus(type, pollen).tone].mark}
-                />
-              )}
-            </G>
+            <Rect
+              key={index}
+              x={(index + 0.5) * step - barWidth / 2}
+              width={barWidth}
+              y={POLLEN.bottom - height}
+              height={height}
+              rx={Math.min(3, barWidth / 2, height / 2)}
+              fill={palette[pollenStatus(type, pollen).tone].mark}
+            />
           );
         })}
         <ChartLabel

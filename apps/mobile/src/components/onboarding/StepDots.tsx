@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import StepIndicator from 'react-native-step-indicator';
 import { ONBOARDING_STEPS } from '@/hooks/use-onboarding';
 import { usePalette } from '@/hooks/use-palette';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { ThemedText } from '../ThemedText';
 
 // The library's steps are unlabelled buttons that do nothing here; the header says "Step 1 of 3".
@@ -11,6 +12,8 @@ const SIZE = 28;
 
 export function StepDots({ step }: { step: number }): ReactElement {
   const { teal, card, controlBorder } = usePalette();
+  // The line always grows by animation, so with reduced motion it blends into its track.
+  const progress = useReducedMotion() ? controlBorder : teal;
   return (
     <View {...DRAWING_ONLY}>
       <StepIndicator
@@ -34,7 +37,7 @@ export function StepDots({ step }: { step: number }): ReactElement {
           stepStrokeCurrentColor: teal,
           stepStrokeFinishedColor: teal,
           stepStrokeUnFinishedColor: controlBorder,
-          separatorFinishedColor: teal,
+          separatorFinishedColor: progress,
           separatorUnFinishedColor: controlBorder,
           stepIndicatorFinishedColor: teal,
           stepIndicatorUnFinishedColor: card,

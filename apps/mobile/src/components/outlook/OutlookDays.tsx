@@ -26,7 +26,7 @@ function DayPanel({
   today,
 }: OutlookDay & { today: Day }): ReactElement {
   const { fill, border } = usePalette()[verdict.tone];
-  const heading = `${nearbyDayName(day, today) ?? dayText(day, 'weekday')} ${dayText(day, 'date')}`;
+  const heading = `${nearbyDayName(day, today) ?? dayText(day, 'weekday')}, ${dayText(day, 'date')}`;
   const details = [worstAllergen, ...caveats];
   const press = {
     label: [

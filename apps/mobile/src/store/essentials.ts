@@ -1,0 +1,7 @@
+import { loadForecast } from './forecast-store';
+import { loadProfile } from './profile-store';
+
+/** Reads the two things that the first screen and the background task need. */
+export async function loadEssentials(): Promise<void> {
+  await Promise.all([loadProfile(), loadForecast()]);
+}
