@@ -75,3 +75,18 @@ test('the whole app works by keyboard', async ({ app, page }) => {
     [{ itchyEyes: 1 }],
   ]);
 });
+
+test('content keeps clear of the status bar and the home bar', async ({ app, page, context }) => {
+  const insets = { top: 59, bottom: 34 };
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const clearance = async (name, role) => {
+    const { y, height } = await app.control(name, role).boundingBox();
+    return Math.min(y - insets.top, page.viewportSize().height - insets.bottom - y - height);
+  };
+  await app.open();
+  await expect.poll(() => clearance('Refresh')).toBeGreaterThanOrEqual(0);
+  expect(await clearance('Settings', 'tab')).toBeGreaterThanOrEqual(0);
+  await app.tap('Log how you feel');
+  expect(Math.min(await clearance('Back'), await clearance('Save'))).toBeGreaterThanOrEqual(0);
+});

@@ -7,7 +7,7 @@ export const ROOT = path.resolve(__dirname, '../..');
 export const exportFolder = (name) => path.join(ROOT, '.cache', name);
 
 /** Compiled into the export, and swapped as it is served, so that each test has a server of its own. */
-export const PLACEHOLDER_URL = 'http://127.0.0.1:65000/v1/air-quality';
+const PLACEHOLDER_URL = 'http://127.0.0.1:65000/v1/air-quality';
 
 export function exportApp(
   name,

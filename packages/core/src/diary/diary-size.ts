@@ -1,5 +1,5 @@
 /** Android stores a value over about 2 MB and then cannot read it back. */
-export const DIARY_BYTE_LIMIT = 1_800_000;
+const DIARY_BYTE_LIMIT = 1_800_000;
 const WARNING_BYTES = 1_500_000;
 
 /** A diary that is already too large may still shrink or stay as it is. */

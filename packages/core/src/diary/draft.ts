@@ -8,7 +8,7 @@ const EARLIEST = Date.UTC(2000, 0);
 
 export const NOTE_LIMIT = 280;
 export const NO_SYMPTOMS_NOTE = 'No symptoms';
-export const NO_SYMPTOMS: Severities = { sneezing: 0, congestion: 0, itchyEyes: 0, fatigue: 0 };
+const NO_SYMPTOMS: Severities = { sneezing: 0, congestion: 0, itchyEyes: 0, fatigue: 0 };
 
 export interface EntryDraft extends Severities {
   at: number;

@@ -5,7 +5,7 @@ import { weighExplanations, type Explanation } from './explanations';
 import { lockstepOf } from './lockstep';
 
 /** Fewer bad days than this are as easily a cold. */
-export const CLEAR_EXPOSED_DAYS = 4;
+const CLEAR_EXPOSED_DAYS = 4;
 
 const CLEAR_SUPPORT = 0.85;
 /** Above the two thirds that pollen has before the diary is read. */

@@ -31,7 +31,7 @@ export function deltaText(delta: number): string {
   return `${shown > 0 ? '+' : '−'}${Math.abs(shown).toFixed(1)}`;
 }
 
-export function meansText({ type, exposedMean, otherMean }: Insight): string {
+function meansText({ type, exposedMean, otherMean }: Insight): string {
   return `${exposedMean.toFixed(1)} on ${type} days, against ${otherMean.toFixed(1)} on other days`;
 }
 

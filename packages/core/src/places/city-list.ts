@@ -35,7 +35,7 @@ export const FIELDS = {
   radiusKm: { start: 8, width: 1, min: 0, scale: 2 },
 } as const;
 export type FieldName = keyof typeof FIELDS;
-export const RECORD_WIDTH = 9;
+const RECORD_WIDTH = 9;
 export const RADIX = 36;
 
 /** A city is its index in the list, so a lower number is a larger city. */

@@ -32,7 +32,7 @@ export const BLANK_PROFILE: Profile = {
   onboarded: false,
 };
 
-export function isClockTime(value: unknown): value is string {
+function isClockTime(value: unknown): value is string {
   return typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 }
 

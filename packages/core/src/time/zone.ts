@@ -90,7 +90,7 @@ export function hourStartsOn(day: Day, zone: string): number[] {
   return starts;
 }
 
-export const FIRST_DAYLIGHT_MINUTE = 6 * 60;
+const FIRST_DAYLIGHT_MINUTE = 6 * 60;
 export const LAST_DAYLIGHT_START_MINUTE = 20 * 60;
 
 export function startsInDaylight(hourStart: number, zone: string): boolean {
