@@ -1,9 +1,10 @@
 import { clockIn, dayIn, dayText, dotted } from '@allergy-forecast/core';
 import type { ReactElement } from 'react';
-import { LogButton } from '@/components/diary/LogButton';
+
 import { ForecastGate } from '@/components/forecast/ForecastGate';
 import { RefreshButton } from '@/components/forecast/RefreshButton';
 import { Page } from '@/components/frame/Page';
+import { LateLogButton } from '@/components/today/LateLogButton';
 import { StalePosition } from '@/components/today/StalePosition';
 import { TodayPanels } from '@/components/today/TodayPanels';
 import { useForecast } from '@/hooks/use-forecast';
@@ -19,7 +20,7 @@ export default function TodayRoute(): ReactElement {
       onPull={refresh}
     >
       <StalePosition />
-      <ForecastGate view={view} onRetry={refresh} action={<LogButton />}>
+      <ForecastGate view={view} onRetry={refresh} action={<LateLogButton />}>
         {(ready) => <TodayPanels {...ready} />}
       </ForecastGate>
     </Page>

@@ -4,6 +4,7 @@ import { Switch } from 'react-native-paper';
 import type { IconName } from '@/constants/icon-names';
 import { SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
+import { usePaperTheme } from '@/hooks/use-paper-theme';
 import { GlyphTile } from './Glyph';
 import { rowStyles } from './ListRow';
 import { ThemedText } from './ThemedText';
@@ -22,6 +23,7 @@ const DRAWING_ONLY = { 'aria-hidden': true, inert: true };
 
 export function SwitchRow({ icon, ...control }: Props): ReactElement {
   const palette = usePalette();
+  const theme = usePaperTheme();
   const colours = {
     trackColor: { false: palette.controlBorder, true: palette.teal },
     ios_backgroundColor: palette.controlBorder,
@@ -35,7 +37,7 @@ export function SwitchRow({ icon, ...control }: Props): ReactElement {
         {control.label}
       </ThemedText>
       <View {...DRAWING_ONLY} style={[styles.switch, control.disabled && styles.disabled]}>
-        <Switch value={control.isOn} {...colours} />
+        <Switch theme={theme} value={control.isOn} {...colours} />
       </View>
     </Touch>
   );

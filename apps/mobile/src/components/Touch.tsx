@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
 import { TARGET } from '@/constants/metrics';
 import { pressOnSpace } from './space-key';
 
@@ -33,19 +33,19 @@ export function Touch({
           ...(!props.disabled && pressOnSpace(props.onPress)),
         };
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role={role}
       aria-label={label}
       {...state}
       {...props}
-      style={[styles.target, style]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {children}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.55 },
 });

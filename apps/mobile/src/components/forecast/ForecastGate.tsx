@@ -15,9 +15,9 @@ interface Props {
   children(ready: ReadyForecast): ReactNode;
 }
 
-const choosePlace = (
-  <Pill kind="filled" label="Choose a place" onPress={() => router.navigate('/place')} />
-);
+function ChoosePlace(): ReactElement {
+  return <Pill kind="filled" label="Choose a place" onPress={() => router.navigate('/place')} />;
+}
 
 function Absence({ view, onRetry }: Pick<Props, 'view' | 'onRetry'>): ReactElement {
   switch (view.state) {
@@ -34,13 +34,13 @@ function Absence({ view, onRetry }: Pick<Props, 'view' | 'onRetry'>): ReactEleme
           title="This area isn't covered yet"
           text="Forecasts are for Europe and the USA."
         >
-          {choosePlace}
+          <ChoosePlace />
         </StatePanel>
       );
     case 'no-place':
       return (
         <StatePanel icon="place" title="Where are you?" text="The forecast needs a place.">
-          {choosePlace}
+          <ChoosePlace />
         </StatePanel>
       );
     default:
