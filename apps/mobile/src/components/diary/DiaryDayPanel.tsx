@@ -11,7 +11,7 @@ import {
 } from '@allergy-forecast/core';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CORNER, SPACE, TARGET } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/use-palette';
@@ -60,7 +60,9 @@ function EntryRow({ entry, heading }: { entry: DiaryEntry; heading: string }): R
   );
 }
 
-export function DiaryDayPanel({ day, entries, today }: DiaryDay & { today: Day }): ReactElement {
+type Props = DiaryDay & { today: Day };
+
+function DayPanel({ day, entries, today }: Props): ReactElement {
   const heading = dayHeading(day, today);
   return (
     <View style={useStyles().day}>
@@ -73,6 +75,15 @@ export function DiaryDayPanel({ day, entries, today }: DiaryDay & { today: Day }
     </View>
   );
 }
+
+// A save regroups the whole diary, but only one day's entries change.
+export const DiaryDayPanel = memo(
+  DayPanel,
+  (before, after) =>
+    before.today === after.today &&
+    before.entries.length === after.entries.length &&
+    before.entries.every((entry, index) => entry === after.entries[index]),
+);
 
 const useStyles = themedStyles((palette) => ({
   day: { gap: SPACE.gap, paddingTop: SPACE.gap },
