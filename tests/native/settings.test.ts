@@ -5,6 +5,7 @@ import { profileWith } from '../support/stored';
 import {
   app,
   launch,
+  perform,
   phone,
   pull,
   returnAt,
@@ -110,9 +111,11 @@ test('the theme applies at once, status bar included, and is there from the firs
   await tap('Dark', 'radio');
   expect(barStyle()).toBe('light');
   expect(app.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#E2E8F0' });
-  phone().storage.before = () => new Promise((resolve) => setTimeout(resolve, 100));
+  let answer;
+  const slowStorage = new Promise((resolve) => (answer = resolve));
+  phone().storage.before = () => slowStorage;
   await launch();
   expect(app.queryAllByText(/./)).toEqual([]);
-  await wait(100);
+  await perform(answer);
   expect(barStyle()).toBe('light');
 });
