@@ -25,6 +25,13 @@ test('an unknown link before onboarding leads there too', async ({ app }) => {
   await expect(app.control('Continue')).toBeDisabled();
 });
 
+test('deleting an unreadable profile leads to onboarding', async ({ app }) => {
+  await app.open({ profile: '{', path: '/diary' });
+  await app.tap('Delete all data');
+  await app.tap('Delete everything');
+  await expect(app.control('Continue')).toBeDisabled();
+});
+
 test('Today loads no city list', async ({ app, page }) => {
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));

@@ -65,6 +65,7 @@ export const SCENES = {
     act: (app) => app.tap('Delete all data'),
     shows: 'Cancel',
   },
+  'Settings, unreadable': { profile: '{', shows: 'Retry' },
   Place: {
     ...crowded,
     path: '/place',
