@@ -1,4 +1,4 @@
-import type { Status } from '@allergy-forecast/core';
+import { withCommas, type Status } from '@allergy-forecast/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icon-names';
@@ -26,7 +26,7 @@ export function ListRow({
   actionLabel,
   onPress,
 }: Props): ReactElement {
-  const label = [title, status?.label, detail, actionLabel].filter(Boolean).join(', ');
+  const label = withCommas(title, status?.label, detail, actionLabel);
   return (
     <Touch label={label} onPress={onPress} style={rowStyles.row}>
       <GlyphTile name={icon} />

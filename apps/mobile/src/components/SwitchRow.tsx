@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icon-names';
 import { SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import { usePaperTheme } from '@/hooks/use-paper-theme';
+import { DRAWING_ONLY } from './drawing-only';
 import { GlyphTile } from './Glyph';
 import { rowStyles } from './ListRow';
 import { ThemedText } from './ThemedText';
@@ -18,9 +19,7 @@ interface Props {
   onPress(): void;
 }
 
-// The whole row is the control, so the switch inside it only draws the state.
-const DRAWING_ONLY = { 'aria-hidden': true, inert: true };
-
+/** The whole row is the control, so the switch inside it only draws the state. */
 export function SwitchRow({ icon, ...control }: Props): ReactElement {
   const palette = usePalette();
   const theme = usePaperTheme();

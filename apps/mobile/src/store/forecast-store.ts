@@ -52,7 +52,7 @@ async function fetchInto(place: Place, signal: AbortSignal): Promise<void> {
   let result: Partial<ForecastState>;
   try {
     const hours = await forecastSource.getForecast(place, signal);
-    await loadForecast();
+
     const { allergens } = currentProfile();
     const fetched = { hours, source: forecastSource.id, place, allergens, now: Date.now() };
     result = { cache: renewCache(useForecastStore.getState().cache, fetched), outcome: 'fetched' };

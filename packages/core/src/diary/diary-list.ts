@@ -1,3 +1,4 @@
+import { groupedBy } from '../lists/grouped-by';
 import { LEVEL_NAMES, MODERATE, POLLEN_TYPES, countsFrom, rankReadings } from '../score/pollen';
 
 import { capitalise, listOf } from '../text/words';
@@ -12,13 +13,7 @@ export interface DiaryDay {
 
 /** Newest first, both the days and the entries within them. */
 export function groupByDay(entries: readonly DiaryEntry[]): DiaryDay[] {
-  const byDay = new Map<Day, DiaryEntry[]>();
-  for (const entry of entries) {
-    const day = dayOfEntry(entry);
-    const sameDay = byDay.get(day);
-    if (sameDay) sameDay.push(entry);
-    else byDay.set(day, [entry]);
-  }
+  const byDay = groupedBy(entries, dayOfEntry);
   return [...byDay.keys()]
     .sort()
     .reverse()

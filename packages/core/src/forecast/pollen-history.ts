@@ -1,6 +1,7 @@
+import { groupedBy } from '../lists/grouped-by';
 import type { Place } from '../places/place';
 import { UNKNOWN_POLLEN, countsFrom, type PollenCounts } from '../score/pollen';
-import { meanOf, truncate } from '../text/numbers';
+import { meanOfKnown, truncate } from '../text/numbers';
 import { shiftDay, type Day } from '../time/calendar';
 import { dayIn, instantOf, startsInDaylight } from '../time/zone';
 import type { ForecastCache, HourlyPoint } from './forecast';
@@ -9,19 +10,14 @@ import { cacheFor } from './freshness';
 const DAYS_KEPT = 30;
 
 function daylightMeans(hours: readonly HourlyPoint[], zone: string): [Day, PollenCounts][] {
-  const byDay = new Map<Day, PollenCounts[]>();
-  for (const { time, pollen } of hours) {
-    const start = instantOf(time, zone);
-    if (!startsInDaylight(start, zone)) continue;
-    const day = dayIn(start, zone);
-    byDay.set(day, [...(byDay.get(day) ?? []), pollen]);
-  }
-  return [...byDay].map(([day, counts]) => [
+  const daylight = hours.filter(({ time }) => startsInDaylight(instantOf(time, zone), zone));
+  const byDay = groupedBy(daylight, ({ time }) => dayIn(instantOf(time, zone), zone));
+  return [...byDay].map(([day, points]) => [
     day,
     countsFrom((type) => {
-      const known = counts.map((hour) => hour[type]).filter((count) => count !== null);
+      const mean = meanOfKnown(points.map(({ pollen }) => pollen[type]));
       // Truncating keeps the diary small without lifting a mean into the next level.
-      return known.length > 0 ? truncate(meanOf(known), 3) : null;
+      return mean === null ? null : truncate(mean, 3);
     }),
   ]);
 }

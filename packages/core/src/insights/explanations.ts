@@ -1,4 +1,4 @@
-import { meanOf } from '../text/numbers';
+import { meanOfKnown } from '../text/numbers';
 import type { Doses, DoseTable } from './doses';
 import { crossProducts, fitColumn, type Matrix } from './least-squares';
 
@@ -53,8 +53,7 @@ export function weighExplanations(table: DoseTable, odds: readonly number[]): Ex
 
 /** A day at the mean dose speaks neither for a type nor against it, and still counts for the rest. */
 function withUnknownsAtMean(doses: Doses): readonly number[] {
-  const known = doses.filter((dose) => dose !== null);
-  const mean = known.length > 0 ? meanOf(known) : 0;
+  const mean = meanOfKnown(doses) ?? 0;
   return doses.map((dose) => dose ?? mean);
 }
 

@@ -1,17 +1,12 @@
 import { dayOfEntry, symptomTotal, type DiaryEntry } from '../diary/entry';
+import { groupedBy } from '../lists/grouped-by';
 import { countsFrom, type PollenType } from '../score/pollen';
 import type { Day } from '../time/calendar';
 import type { LoggedDay } from './comparison';
 
 /** One record for each day that has entries, oldest first, whatever the order of `entries`. */
 export function loggedDaysOf(entries: readonly DiaryEntry[]): LoggedDay[] {
-  const entriesByDay = new Map<Day, DiaryEntry[]>();
-  for (const entry of entries) {
-    const day = dayOfEntry(entry);
-    const sameDay = entriesByDay.get(day);
-    if (sameDay) sameDay.push(entry);
-    else entriesByDay.set(day, [entry]);
-  }
+  const entriesByDay = groupedBy(entries, dayOfEntry);
   return [...entriesByDay.keys()].sort().map((day) => summarise(day, entriesByDay.get(day)!));
 }
 

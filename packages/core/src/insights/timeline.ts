@@ -1,6 +1,7 @@
 import { WORST_TOTAL } from '../diary/entry';
+import { groupedBy } from '../lists/grouped-by';
 import { moderateFrom, type PollenType } from '../score/pollen';
-import { meanOf } from '../text/numbers';
+import { meanOf, meanOfKnown } from '../text/numbers';
 import { dayFromNumber, dayNumber, type Day } from '../time/calendar';
 import { dayText } from '../time/day-names';
 import { mostExposedFirst, type DiaryComparison, type LoggedDay } from './comparison';
@@ -43,21 +44,16 @@ export function symptomTimeline(
   const daysPerColumn =
     COLUMN_DAYS.find((width) => span / width <= MOST_COLUMNS) ?? Math.ceil(span / MOST_COLUMNS);
 
-  const gathered = new Map<number, { totals: number[]; counts: number[] }>();
-  for (const { day, total, pollen } of days) {
-    const index = Math.floor((dayNumber(day) - start) / daysPerColumn);
-    if (index < 0) continue;
-    const column = gathered.get(index) ?? { totals: [], counts: [] };
-    gathered.set(index, column);
-    column.totals.push(total);
-    const count = type && pollen[type];
-    if (count !== null) column.counts.push(count);
-  }
-  const columns = [...gathered].map(([index, { totals, counts }]) => {
-    const pollen = counts.length > 0 ? meanOf(counts) : null;
-    const isExposed = type !== null && pollen !== null && pollen >= moderateFrom(type);
-    return { index, total: meanOf(totals), pollen, isExposed };
-  });
+  const byColumn = groupedBy(days, ({ day }) =>
+    Math.floor((dayNumber(day) - start) / daysPerColumn),
+  );
+  const columns = [...byColumn]
+    .filter(([index]) => index >= 0)
+    .map(([index, logged]) => {
+      const pollen = type && meanOfKnown(logged.map((day) => day.pollen[type]));
+      const isExposed = type !== null && pollen !== null && pollen >= moderateFrom(type);
+      return { index, total: meanOf(logged.map(({ total }) => total)), pollen, isExposed };
+    });
   const columnCount = Math.ceil(span / daysPerColumn);
   return { first: dayFromNumber(start), last, daysPerColumn, columnCount, columns };
 }

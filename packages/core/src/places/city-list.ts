@@ -1,3 +1,4 @@
+import { capitalise } from '../text/words';
 import { regionAt } from './coverage';
 import type { Place } from './place';
 
@@ -63,7 +64,7 @@ export function readField(list: CityList, city: number, name: FieldName): number
 
 /** Half of all names are their first key with a capital, and need not be stored twice. */
 export function impliedName(key: string): string {
-  return key.charAt(0).toUpperCase() + key.slice(1);
+  return capitalise(key);
 }
 
 export function placeOfCity(list: CityList, city: number): Place {

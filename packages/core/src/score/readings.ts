@@ -47,11 +47,11 @@ function pollenReading(
     const detail = isForecastHere(forecast, type) ? 'Not forecast this hour' : 'Not forecast here';
     return { ...reading, detail, effect: 'not counted' };
   }
-  const counts = type === hour.worst?.type || levelOf(type, count) === 0;
+  const lesserEffect = levelOf(type, count) === 0 ? penaltyText(0) : 'only the worst counts';
   return {
     ...reading,
     detail: `${countText(type, count)} grains/m³`,
-    effect: counts ? penaltyText(2 * levelOf(type, count)) : 'only the worst counts',
+    effect: type === hour.worst?.type ? penaltyText(hour.pollenPenalty) : lesserEffect,
   };
 }
 

@@ -1,4 +1,4 @@
-import { capitalise, listOf } from '../text/words';
+import { capitalise, listOf, withCommas } from '../text/words';
 import { airCategory, aqiText } from './air';
 import { bandOf, type HourScore, type ScoreInput } from './hour-score';
 import { isForecastHere, type PersonalForecast, type RatedHour } from './personal-forecast';
@@ -57,13 +57,11 @@ export function adviceFor(hour: RatedHour, allergens: readonly PollenType[]): st
   const band = bandOf(hour.score);
   if (band === 'Avoid') return 'Better stay in';
   if (band === 'Caution') return 'Keep time outside short';
-  return [
+  return withCommas(
     'Good time to go out',
     qualifierOf(hour.missing, allergens)?.inAdvice,
     airCaveat(hour.aqi) && 'but take it gently in this air',
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 }
 
 /** "birch high". */

@@ -9,3 +9,8 @@ export function meanOf(values: readonly number[]): number {
   for (const value of values) sum += value;
   return sum / values.length;
 }
+
+export function meanOfKnown(values: readonly (number | null)[]): number | null {
+  const known = values.filter((value) => value !== null);
+  return known.length > 0 ? meanOf(known) : null;
+}

@@ -12,7 +12,13 @@ export function counted(count: number, one: string, many: string = `${one}s`): s
   return `${count} ${count === 1 ? one : many}`;
 }
 
+type OptionalPart = string | false | null | undefined;
+
 /** Joins the parts that are present with middle dots. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function dotted(...parts: OptionalPart[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function withCommas(...parts: OptionalPart[]): string {
+  return parts.filter(Boolean).join(', ');
 }

@@ -5,6 +5,7 @@ import {
   entryPollenText,
   symptomTotal,
   symptomPhrases,
+  withCommas,
   type Day,
   type DiaryDay,
   type DiaryEntry,
@@ -30,9 +31,7 @@ function EntryRow({ entry, heading }: { entry: DiaryEntry; heading: string }): R
   const note = entry.note === symptoms[0] ? '' : entry.note;
   return (
     <Touch
-      label={[`${total} of ${WORST_TOTAL}`, ...symptoms, circumstances, note, heading]
-        .filter(Boolean)
-        .join(', ')}
+      label={withCommas(`${total} of ${WORST_TOTAL}`, ...symptoms, circumstances, note, heading)}
       onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
       style={rowStyles.row}
     >

@@ -1,6 +1,7 @@
 import {
   clockIn,
   hourStartOf,
+  withCommas,
   type HourlyBar,
   type HourlySeries,
   type Threshold,
@@ -73,15 +74,13 @@ export function HourStrip({
   };
 
   const nameOf = ({ hour, text, status }: HourlyBar): string =>
-    [
+    withCommas(
       clockIn(hour.start, zone),
       text,
       status.label,
       hour.start === bestStart && 'best hour',
       !hour.isDaylight && 'night',
-    ]
-      .filter(Boolean)
-      .join(', ');
+    );
 
   return (
     <View style={styles.row}>

@@ -4,12 +4,12 @@ import StepIndicator from 'react-native-step-indicator';
 import { ONBOARDING_STEPS } from '@/hooks/use-onboarding';
 import { usePalette } from '@/hooks/use-palette';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { DRAWING_ONLY } from '../drawing-only';
 import { ThemedText } from '../ThemedText';
 
-// The library's steps are unlabelled buttons that do nothing here; the header says "Step 1 of 3".
-const DRAWING_ONLY = { 'aria-hidden': true, inert: true };
 const SIZE = 28;
 
+/** The library's steps are unlabelled buttons that do nothing here; the header says "Step 1 of 3". */
 export function StepDots({ step }: { step: number }): ReactElement {
   const { teal, card, controlBorder } = usePalette();
   // The line always grows by animation, so with reduced motion it blends into its track.
